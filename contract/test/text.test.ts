@@ -1,0 +1,5 @@
+import { countCodePoints } from '../src';
+
+it('counts a surrogate pair as one code point', () => {
+  expect(countCodePoints('P🚗')).toBe(2);
+});
