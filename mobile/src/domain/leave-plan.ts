@@ -1,0 +1,44 @@
+import {
+  buildChargeSchedule,
+  calculateCost,
+  type Charge,
+  type ChargeInput,
+} from './charge-schedule';
+import { HOUR_MS, MINUTE_MS } from './time';
+
+const SHORTEST_ALERTED_UNIT_MIN = 15;
+/** Leaving less than this long before or after a boundary counts as close to it. */
+export const NEAR_BOUNDARY_MS = 15 * MINUTE_MS;
+
+export type Saving = { leaveByAt: number; amount: number };
+
+/** Whether `charge` repeats a unit that is too short to plan around, such as per-minute billing. */
+export function isShortUnitRepeat(charge: Charge): boolean {
+  return charge.repeatUnitMin !== null && charge.repeatUnitMin < SHORTEST_ALERTED_UNIT_MIN;
+}
+
+/** Returns the last boundary at or before `plannedLeaveAt`, provided that it adds cost. */
+export function findAvoidableCharge(session: ChargeInput, plannedLeaveAt: number): Charge | null {
+  const lookbackMs = session.tariff.kind === 'custom' ? HOUR_MS : Infinity;
+  const earliestAt = Math.max(session.arrivalAt, plannedLeaveAt - lookbackMs);
+  const charge = buildChargeSchedule(session)
+    .filter((candidate) => !isShortUnitRepeat(candidate))
+    .findLast(({ boundaryAt }) => boundaryAt > earliestAt && boundaryAt <= plannedLeaveAt);
+  return charge && charge.amount > 0 ? charge : null;
+}
+
+/** Returns what leaving slightly before `plannedLeaveAt` saves, while that is still possible. */
+export function findSaving(
+  session: ChargeInput,
+  plannedLeaveAt: number,
+  now: number,
+): Saving | null {
+  const charge = findAvoidableCharge(session, plannedLeaveAt);
+  if (!charge || charge.boundaryAt <= now) return null;
+  if (plannedLeaveAt - charge.boundaryAt >= NEAR_BOUNDARY_MS) return null;
+
+  // A plan exactly on the boundary is priced as just past it, since any delay incurs the charge.
+  const plannedCost = calculateCost(session, Math.max(plannedLeaveAt, charge.boundaryAt + 1));
+  const amount = plannedCost - calculateCost(session, charge.boundaryAt);
+  return { leaveByAt: charge.boundaryAt, amount };
+}
