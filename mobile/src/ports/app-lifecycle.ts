@@ -1,0 +1,5 @@
+export type AppLifecycle = {
+  isInForeground(): boolean;
+  /** Calls `handler` each time the app returns to the foreground. */
+  setForegroundHandler(handler: () => Promise<void>): void;
+};

@@ -1,0 +1,3 @@
+export type Logger = {
+  logError(message: string, error: unknown): void;
+};

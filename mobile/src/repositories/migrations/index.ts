@@ -1,0 +1,5 @@
+import { CREATE_SESSIONS } from './001-sessions';
+import { CREATE_SPOTS } from './002-spots';
+
+/** Entry N − 1 upgrades the schema to `user_version` N. Append only; never edit a released entry. */
+export const MIGRATIONS: readonly string[] = [CREATE_SESSIONS, CREATE_SPOTS];
