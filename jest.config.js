@@ -12,7 +12,11 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const sharedConfig = {
-  moduleNameMapper: { '^@/(.*)$': `${__dirname}/mobile/src/$1` },
+  moduleNameMapper: {
+    '^@/(.*)$': `${__dirname}/mobile/src/$1`,
+    // App tests run the tips server in Node, where the phone presets would select a browser build.
+    '^awilix$': require.resolve('awilix'),
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
 };
 
@@ -30,15 +34,22 @@ function buildPhoneProject(platform) {
   };
 }
 
-const contractProject = {
-  ...sharedConfig,
-  displayName: 'contract',
-  rootDir: 'contract',
-  transform: { '\\.[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
-};
+function buildNodeProject(workspace) {
+  return {
+    ...sharedConfig,
+    displayName: workspace,
+    rootDir: workspace,
+    transform: { '\\.[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  };
+}
 
 module.exports = {
-  projects: [buildPhoneProject('ios'), buildPhoneProject('android'), contractProject],
+  projects: [
+    buildPhoneProject('ios'),
+    buildPhoneProject('android'),
+    buildNodeProject('contract'),
+    buildNodeProject('backend'),
+  ],
   // The first render of the whole app includes Babel's transformation of React Native.
   testTimeout: 120_000,
 };
