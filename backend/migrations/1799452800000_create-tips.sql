@@ -18,7 +18,10 @@ CREATE TABLE tips (
   lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
   created_at timestamptz NOT NULL,
   reports integer NOT NULL DEFAULT 0 CHECK (reports >= 0),
-  unit_vector cube NOT NULL GENERATED ALWAYS AS (to_unit_vector(lat, lng)) STORED,
+  -- Enlarged by 0.6 mm. With zero-size cubes, tips inserted in order along a line make the GiST
+  -- index split pages on every insert, which bloats it and slows inserts down.
+  unit_vector cube NOT NULL
+    GENERATED ALWAYS AS (cube_enlarge(to_unit_vector(lat, lng), 1e-10, 3)) STORED,
   geohash6 text NOT NULL,
   category text NOT NULL
     CHECK (category IN ('free_hours', 'cheaper_rate', 'validation', 'entrance', 'other')),
