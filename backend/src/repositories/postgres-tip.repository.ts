@@ -12,6 +12,8 @@ export const TIP_COLUMNS = `
 
 // The index returns rows nearest first, so the scan ends at the limit in a dense area and at the
 // bounding cube in a sparse one. The outer filter then removes the cube's corners.
+// The planner cannot estimate local density. With a constant limit above its row estimate, it
+// fetches and sorts every tip in range. A subquery as the limit makes it prefer the ordered scan.
 const NEARBY_TIPS_SQL = `
   SELECT json_agg(tip)::text AS json
   FROM (
@@ -23,7 +25,7 @@ const NEARBY_TIPS_SQL = `
         AND unit_vector <@ cube_enlarge(to_unit_vector($1, $2), $3, 3)
         AND ($4::text IS NULL OR category = $4)
       ORDER BY chord_length
-      LIMIT $5
+      LIMIT (SELECT $5::integer)
     ) AS nearest
     WHERE chord_length <= $3
     ORDER BY chord_length

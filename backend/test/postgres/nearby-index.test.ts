@@ -18,16 +18,16 @@ async function insertTipsAlongMeridian(tipCount: number) {
   await database.query('ANALYZE tips');
 }
 
-it('answers the nearby query from the GiST index', async () => {
-  await insertTipsAlongMeridian(5000);
+it.each(['', 'other'])('reads tips in index order for category "%s"', async (category) => {
+  await insertTipsAlongMeridian(9000);
   const api = await startApi(connectStorage(database.url));
   const querySpy = jest.spyOn(Database.prototype, 'query');
 
-  await api.listTips();
+  await api.listTips({ category });
 
   const [{ text, values }] = querySpy.mock.lastCall!;
   const plan = await database.query(`EXPLAIN ${text}`, values);
-  expect(JSON.stringify(plan)).toContain(INDEX_NAME);
+  expect(JSON.stringify(plan)).toMatch(new RegExp(`Index Scan using ${INDEX_NAME}.*Order By`));
 });
 
 it('keeps the index under 1 MB for 1000 tips inserted along a line', async () => {
