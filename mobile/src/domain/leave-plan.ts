@@ -1,12 +1,14 @@
 import {
   buildChargeSchedule,
   calculateCost,
+  listUpcomingCharges,
   type Charge,
   type ChargeInput,
 } from './charge-schedule';
 import { HOUR_MS, MINUTE_MS } from './time';
 
 const SHORTEST_ALERTED_UNIT_MIN = 15;
+const SHORT_UNIT_SPACING_MS = 30 * MINUTE_MS;
 /** Leaving less than this long before or after a boundary counts as close to it. */
 export const NEAR_BOUNDARY_MS = 15 * MINUTE_MS;
 
@@ -41,4 +43,15 @@ export function findSaving(
   const plannedCost = calculateCost(session, Math.max(plannedLeaveAt, charge.boundaryAt + 1));
   const amount = plannedCost - calculateCost(session, charge.boundaryAt);
   return { leaveByAt: charge.boundaryAt, amount };
+}
+
+/** Lists the boundaries worth leaving by. Repeats of a short unit are thinned to one per half hour. */
+export function listLeaveTimes(session: ChargeInput, now: number): number[] {
+  const leaveTimes: number[] = [];
+  for (const charge of listUpcomingCharges(session, now + 1)) {
+    const intervalMs = charge.boundaryAt - (leaveTimes.at(-1) ?? now);
+    if (isShortUnitRepeat(charge) && intervalMs < SHORT_UNIT_SPACING_MS) continue;
+    leaveTimes.push(charge.boundaryAt);
+  }
+  return leaveTimes;
 }

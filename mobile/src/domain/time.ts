@@ -1,4 +1,4 @@
-import { addDays, format, set } from 'date-fns';
+import { addDays, addMonths, format, set, startOfMonth } from 'date-fns';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -7,6 +7,9 @@ export const DAY_MS = 24 * HOUR_MS;
 
 /** A wall-clock time in the phone's zone, as 24-hour `HH:mm`. Values sort as strings. */
 export type TimeOfDay = string;
+
+/** The half-open interval [startAt, endAt). */
+export type TimeRange = { startAt: number; endAt: number };
 
 export function getTimeOfDay(at: number): TimeOfDay {
   return format(at, 'HH:mm');
@@ -40,4 +43,17 @@ export function findNextOccurrence(time: TimeOfDay, now: number): number {
 /** Returns the whole minutes from `startAt` to `endAt`, rounded down. */
 export function countMinutes(startAt: number, endAt: number): number {
   return Math.floor((endAt - startAt) / MINUTE_MS);
+}
+
+/** Rounds `at` down to a whole number of minutes after `originAt`. */
+export function floorToMinute(at: number, originAt = 0): number {
+  return originAt + countMinutes(originAt, at) * MINUTE_MS;
+}
+
+/** Lists `monthCount` calendar months, oldest first, ending with the month of `now`. */
+export function listRecentMonths(monthCount: number, now: number): TimeRange[] {
+  return Array.from({ length: monthCount }, (_, index) => {
+    const monthStart = addMonths(startOfMonth(now), index + 1 - monthCount);
+    return { startAt: monthStart.getTime(), endAt: addMonths(monthStart, 1).getTime() };
+  });
 }
