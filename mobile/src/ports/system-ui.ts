@@ -1,4 +1,5 @@
 import type { TimeOfDay } from '@/domain/time';
+import type { Unsubscribe } from '@/lib/signal';
 
 /** The picker is open while it is mounted. It calls exactly one of the two callbacks. */
 export type TimePickerProps = {
@@ -22,4 +23,9 @@ export type Dialogs = {
 
 export type Haptics = {
   playLightImpact(): void;
+};
+
+export type BackButton = {
+  /** Sends Android's back presses to `handler`, not to the navigator. The latest handler wins. */
+  interceptPresses(handler: () => void): Unsubscribe;
 };

@@ -2,7 +2,9 @@ import type { Adapters } from '@/ports/adapters';
 import type { Database } from '@/ports/database';
 
 import { AlertLogRepository } from './alert-log-repository';
+import { AudioClipRepository } from './audio-clip-repository';
 import { createLazyConnection } from './connection';
+import { DetectionRepository } from './detection-repository';
 import { HistoryRepository } from './history-repository';
 import { SessionRepository } from './session-repository';
 import { SettingsRepository } from './settings-repository';
@@ -15,6 +17,8 @@ export type Repositories = {
   alertLogs: AlertLogRepository;
   settings: SettingsRepository;
   spots: SpotRepository;
+  detection: DetectionRepository;
+  audioClips: AudioClipRepository;
 };
 
 export function createRepositories(adapters: Adapters): Repositories {
@@ -26,5 +30,7 @@ export function createRepositories(adapters: Adapters): Repositories {
     alertLogs: new AlertLogRepository(database),
     settings: new SettingsRepository(database, () => adapters.getLocale().currency),
     spots: new SpotRepository(database),
+    detection: new DetectionRepository(database),
+    audioClips: new AudioClipRepository(database),
   };
 }

@@ -1,22 +1,47 @@
 import { isEnded, type EndedSession } from '@/domain/session';
-import type { Database } from '@/ports/database';
+import type { TimeRange } from '@/domain/time';
+import type { Database, SqlValue } from '@/ports/database';
 
 import { deserializeSession, type SessionRow } from './session-row';
 
 /** The sort key of the last session on the previous page. */
 export type HistoryCursor = { arrivalAt: number; id: string };
 
+export type CurrencyTotal = { currency: string; amount: number; sessionCount: number };
+
+/** Reads ended sessions. A session belongs to the range that contains its arrival. */
 export class HistoryRepository {
   constructor(private readonly database: Database) {}
 
-  /** Lists ended sessions, newest first. A null `cursor` starts at the newest. */
-  async listSessions(cursor: HistoryCursor | null, limit: number): Promise<EndedSession[]> {
-    const rows = await this.database.getAllAsync<SessionRow>(
-      `SELECT * FROM sessions
-       WHERE state = 'ended' AND (arrivalAt, id) < (?, ?)
-       ORDER BY arrivalAt DESC, id DESC LIMIT ?`,
+  /** Lists newest first. A null `cursor` starts at the newest session. */
+  listPage(cursor: HistoryCursor | null, limit: number): Promise<EndedSession[]> {
+    return this.selectSessions(
+      '(arrivalAt, id) < (?, ?) ORDER BY arrivalAt DESC, id DESC LIMIT ?',
       [cursor?.arrivalAt ?? Number.MAX_SAFE_INTEGER, cursor?.id ?? '', limit],
     );
+  }
+
+  /** Lists oldest first. */
+  listInRange({ startAt, endAt }: TimeRange): Promise<EndedSession[]> {
+    return this.selectSessions('arrivalAt >= ? AND arrivalAt < ? ORDER BY arrivalAt', [
+      startAt,
+      endAt,
+    ]);
+  }
+
+  /** Sums the paid amount where there is one and the estimate otherwise, most used currency first. */
+  sumByCurrency({ startAt, endAt }: TimeRange): Promise<CurrencyTotal[]> {
+    return this.database.getAllAsync<CurrencyTotal>(
+      `SELECT currency, sum(coalesce(paidAmount, estimatedCost)) AS amount, count(*) AS sessionCount
+       FROM sessions WHERE state = 'ended' AND arrivalAt >= ? AND arrivalAt < ?
+       GROUP BY currency ORDER BY sessionCount DESC, currency`,
+      [startAt, endAt],
+    );
+  }
+
+  private async selectSessions(clauses: string, parameters: SqlValue[]): Promise<EndedSession[]> {
+    const sql = `SELECT * FROM sessions WHERE state = 'ended' AND ${clauses}`;
+    const rows = await this.database.getAllAsync<SessionRow>(sql, parameters);
     return rows.map(deserializeSession).filter(isEnded);
   }
 }

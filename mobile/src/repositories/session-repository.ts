@@ -44,8 +44,19 @@ export class SessionRepository {
     return upsertRow(this.database, 'sessions', serializeSession(session));
   }
 
+  /** A new session supersedes these reports. A timeout stays unreviewed, since its cost is in doubt. */
+  async markDriveAwaysReviewed(): Promise<void> {
+    const sql =
+      "UPDATE sessions SET needsReview = 0 WHERE needsReview = 1 AND endReason = 'drive_away'";
+    await this.database.runAsync(sql, []);
+  }
+
   async deleteSession(id: string): Promise<void> {
     await this.database.runAsync('DELETE FROM sessions WHERE id = ?', [id]);
+  }
+
+  async deleteAll(): Promise<void> {
+    await this.database.runAsync('DELETE FROM sessions', []);
   }
 
   private async findFirst(clauses: string, parameters: SqlValue[]): Promise<Session | null> {

@@ -16,6 +16,10 @@ export class SettingsRepository {
     return { ...buildDefaultSettings(this.getDefaultCurrency()), ...storedValues };
   }
 
+  async deleteAll(): Promise<void> {
+    await this.database.runAsync('DELETE FROM settings', []);
+  }
+
   async updateSettings(changes: Partial<Settings>): Promise<void> {
     for (const [key, value] of Object.entries(changes)) {
       const sql = 'INSERT OR REPLACE INTO settings (key, value) VALUES (?, ?)';

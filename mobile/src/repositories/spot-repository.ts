@@ -1,12 +1,10 @@
 import type { Coordinates } from '@fivetill/contract';
 
+import { convertMetersToDegrees } from '@/domain/coordinates';
 import type { Spot } from '@/domain/spot';
 import type { Database, SqlValue } from '@/ports/database';
 
 import { upsertRow, type RowOf } from './sql';
-
-/** Slightly under the true length, so that a bounding box never excludes a spot in range. */
-const LATITUDE_DEGREE_M = 110_000;
 
 export class SpotRepository {
   constructor(private readonly database: Database) {}
@@ -26,8 +24,8 @@ export class SpotRepository {
 
   /** Lists the spots in a square around `center`, a superset of those within `distanceM`. */
   listInBoundingBox(center: Coordinates, distanceM: number): Promise<Spot[]> {
-    const latDelta = distanceM / LATITUDE_DEGREE_M;
-    const lngDelta = latDelta / Math.cos((center.lat * Math.PI) / 180);
+    // The extra meter covers distances that round down to distanceM.
+    const { latDelta, lngDelta } = convertMetersToDegrees(distanceM + 1, center.lat);
     return this.selectSpots(
       'WHERE lat BETWEEN ? AND ? AND min(abs(lng - ?), 360 - abs(lng - ?)) <= ?',
       [center.lat - latDelta, center.lat + latDelta, center.lng, center.lng, lngDelta],
@@ -46,6 +44,10 @@ export class SpotRepository {
 
   async deleteSpot(id: string): Promise<void> {
     await this.database.runAsync('DELETE FROM spots WHERE id = ?', [id]);
+  }
+
+  async deleteAll(): Promise<void> {
+    await this.database.runAsync('DELETE FROM spots', []);
   }
 
   private async selectSpots(clauses: string, parameters: SqlValue[]): Promise<Spot[]> {

@@ -8,13 +8,25 @@ import type { Services } from './create-services';
  */
 export async function connectServices(adapters: Adapters, services: Services): Promise<void> {
   const { lifecycle, notificationEvents, logger } = adapters;
-  const { store, notificationRouter } = services;
+  const { store, detection, tips, audio, purchases, notificationRouter } = services;
 
+  /** Each service wakes independently, so that a slow or failing one cannot delay the alerts. */
   async function handleWake(): Promise<void> {
-    await store
-      .reconcileState()
-      .catch((error: unknown) => logger.logError('Reconciling on wake failed', error));
+    const results = await Promise.allSettled([
+      store.reconcileState(),
+      detection.handleWake(),
+      tips.handleWake(),
+      audio.handleWake(),
+      purchases.handleWake(),
+    ]);
+    for (const result of results) {
+      if (result.status === 'rejected') logger.logError('A service failed to wake', result.reason);
+    }
   }
+
+  detection.connectToDevice();
+  tips.connectToDevice();
+  purchases.connectToDevice();
 
   lifecycle.setForegroundHandler(() => {
     services.foregrounded.emit();
@@ -30,9 +42,9 @@ export async function connectServices(adapters: Adapters, services: Services): P
     }
   });
 
-  notificationEvents.setForegroundHandler(async () => {
+  notificationEvents.setForegroundHandler(async ({ kind }) => {
     void handleWake();
-    return { shouldPlaySound: true };
+    return { shouldPlaySound: !(await audio.playClipForNotification(kind)) };
   });
 
   await handleWake();

@@ -2,6 +2,7 @@ import { Signal } from '@/lib/signal';
 import type { NotificationResponse } from '@/ports/notifications';
 
 import type { Destination } from './destination';
+import type { DetectionService } from './detection/detection-service';
 import type { SessionService } from './session-service';
 
 /** Performs the action of a notification response and selects the screen to show for it. */
@@ -10,10 +11,17 @@ export class NotificationRouter {
   /** Queued because on a cold start the response arrives before the navigator is ready. */
   private queuedDestination: Destination | null = null;
 
-  constructor(private readonly sessions: SessionService) {}
+  constructor(
+    private readonly sessions: SessionService,
+    private readonly detection: DetectionService,
+  ) {}
 
   async handleResponse(response: NotificationResponse): Promise<void> {
-    this.queueDestination(await this.performAlertAction(response));
+    const isFromDetection = response.kind === 'park_prompt' || response.kind === 'auto_end';
+    const destination = isFromDetection
+      ? await this.detection.handleNotificationResponse(response)
+      : await this.performAlertAction(response);
+    this.queueDestination(destination);
   }
 
   queueDestination(destination: Destination | null): void {

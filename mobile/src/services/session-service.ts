@@ -1,4 +1,4 @@
-import { assertValidTerms } from '@/domain/parking-terms';
+import { assertValidTerms, type ParkingTerms } from '@/domain/parking-terms';
 import {
   createSession,
   endSession,
@@ -21,11 +21,8 @@ export type ActiveSessionChanges = Partial<
     | 'plannedLeaveAt'
     | 'paidAt'
     | 'paidUntilAt'
-    | 'tariff'
-    | 'graceMin'
-    | 'minStayMin'
-    | 'walkDurationMin'
-    | 'maxStayMin'
+    | keyof ParkingTerms
+    | 'paymentApp'
     | 'isMuted'
     | 'isPaymentPending'
     | 'bayNote'
@@ -64,6 +61,7 @@ export class SessionService {
       assertValidTerms(newSession);
       this.assertValidArrival(newSession.arrivalAt);
       await sessions.saveSession(newSession);
+      await sessions.markDriveAwaysReviewed();
       await this.recordUsage(newSession);
       return newSession;
     });

@@ -45,6 +45,12 @@ export class Store {
     return this.commitChange(async () => undefined);
   }
 
+  /** Empties the write-ahead log, which otherwise keeps copies of deleted rows. */
+  truncateJournal(): Promise<void> {
+    const { database } = this.repositories;
+    return this.mutex.runExclusive(() => database.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
+  }
+
   private async endTimedOutSession(): Promise<void> {
     const session = await this.repositories.sessions.findActive();
     if (!session || this.clock.getNow() < getTimeoutAt(session)) return;

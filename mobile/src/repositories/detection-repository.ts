@@ -1,0 +1,5 @@
+import type { Database } from '@/ports/database';
+
+export class DetectionRepository {
+  constructor(private readonly database: Database) {}
+}

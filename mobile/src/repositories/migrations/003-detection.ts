@@ -1,0 +1,1 @@
+export const CREATE_DETECTION_STATE = `SELECT 1`;

@@ -1,0 +1,1 @@
+export const CREATE_AUDIO_CLIPS = `SELECT 1`;

@@ -1,0 +1,17 @@
+import type { Adapters } from '@/ports/adapters';
+import type { Repositories } from '@/repositories/create-repositories';
+import type { Store } from '@/services/store';
+
+export class TipService {
+  constructor(
+    private readonly adapters: Adapters,
+    private readonly repositories: Repositories,
+    private readonly store: Store,
+  ) {}
+
+  connectToDevice(): void {}
+
+  async handleWake(): Promise<void> {}
+
+  async eraseData(): Promise<void> {}
+}
