@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Row } from '@/components/flex';
+import { Icon } from '@/components/icon';
+import { ProgressRing } from '@/components/progress-ring';
+import { RADII, SPACING } from '@/constants/layout';
+import type { OnboardingStep } from '@/features/onboarding/onboarding-steps';
+import { createStyleHook } from '@/hooks/use-theme';
+
+export function StepIllustration({ step }: { step: OnboardingStep }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden>
+      {step.icon ? (
+        <View style={[styles.circle, styles.outerCircle]}>
+          <View style={[styles.circle, styles.middleCircle]}>
+            <View style={[styles.circle, styles.innerCircle]}>
+              <Icon name={step.icon} color="textOnAccent" size={44} />
+            </View>
+          </View>
+        </View>
+      ) : (
+        <ProgressRing
+          progress={55 / 60}
+          tone="accent"
+          label="Next charge in"
+          value="05:00"
+          caption="Time to head back"
+        />
+      )}
+      <Row style={styles.notification}>
+        <View style={styles.appIcon}>
+          <AppText variant="heading" color="textOnAccent" allowFontScaling={false}>
+            P
+          </AppText>
+        </View>
+        <View style={styles.texts}>
+          <AppText variant="labelStrong">{step.example.title}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {step.example.body}
+          </AppText>
+        </View>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  circle: {
+    aspectRatio: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+  outerCircle: { width: 236, borderWidth: 1, borderColor: colors.accentOverlay },
+  middleCircle: { width: 164, backgroundColor: colors.accentOverlay },
+  innerCircle: { width: 96, backgroundColor: colors.accentFill },
+  notification: {
+    marginTop: -SPACING.xl,
+    marginHorizontal: SPACING.xs,
+    padding: SPACING.md,
+    borderRadius: RADII.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  appIcon: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+    backgroundColor: colors.accentFill,
+  },
+  texts: { flex: 1 },
+}));
