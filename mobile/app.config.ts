@@ -1,0 +1,107 @@
+import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest } from 'expo/config-plugins';
+
+import PAYMENT_APPS from './src/constants/payment-apps.json';
+
+const APPLICATION_ID = 'app.fivetill';
+const BRAND_COLOR = '#5E6AD2';
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+
+const USAGE_DESCRIPTIONS = {
+  location:
+    'Fivetill uses your location to offer saved spots nearby and to show how far away your car is.',
+  backgroundLocation:
+    'Fivetill notices when you park, even when it isn’t open. Your location stays on this phone.',
+  motion: 'Fivetill tells driving from walking to notice when you park and when you leave.',
+  bluetooth: 'Fivetill notices that you’ve parked when your car’s Bluetooth disconnects.',
+  microphone: 'Fivetill uses the microphone only while you record your own reminder.',
+};
+
+const config: ExpoConfig = {
+  name: 'Fivetill',
+  slug: 'fivetill',
+  scheme: 'fivetill',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
+  extra: {
+    hasMapKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+  },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+      'com.apple.developer.networking.wifi-info': true,
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundColor: BRAND_COLOR,
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+    },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 140,
+        backgroundColor: '#EEF1F6',
+        dark: { backgroundColor: '#010102' },
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: BRAND_COLOR,
+        enableRemoteNotifications: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: USAGE_DESCRIPTIONS.location,
+        locationAlwaysAndWhenInUsePermission: USAGE_DESCRIPTIONS.backgroundLocation,
+        locationAlwaysPermission: false,
+        motionUsagePermission: USAGE_DESCRIPTIONS.motion,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
+        isAndroidMotionActivityEnabled: true,
+      },
+    ],
+    ['expo-sensors', { motionPermission: USAGE_DESCRIPTIONS.motion }],
+    [
+      'expo-audio',
+      { microphonePermission: USAGE_DESCRIPTIONS.microphone, enableBackgroundPlayback: false },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'react-native-ble-plx',
+      { modes: ['central'], bluetoothAlwaysPermission: USAGE_DESCRIPTIONS.bluetooth },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+  ],
+};
+
+// Android 11 and later hide any other app that the manifest does not list.
+export default withAndroidManifest(config, (manifestConfig) => {
+  const packages = PAYMENT_APPS.map((app) => ({ $: { 'android:name': app.androidPackage } }));
+  const { manifest } = manifestConfig.modResults;
+  manifest.queries = [{ ...manifest.queries[0], package: packages }];
+  return manifestConfig;
+});

@@ -1,0 +1,5 @@
+import type { AudioAdapters } from '@/ports/audio';
+
+export function createNativeAudioAdapters(): AudioAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Billing } from '@/ports/billing';
+
+export function createNativeBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Detectors } from '@/ports/detection';
+
+export function createNativeDetectors(): Detectors {
+  return {};
+}

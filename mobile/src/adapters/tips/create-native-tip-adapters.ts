@@ -1,0 +1,5 @@
+import type { TipAdapters } from '@/ports/tips';
+
+export function createNativeTipAdapters(): TipAdapters {
+  return {};
+}
