@@ -7,6 +7,7 @@ import {
   type PermissionStatuses,
 } from '@/domain/permission';
 import type { DeviceLocale } from '@/lib/formatter';
+import type { WifiState } from '@/ports/network';
 
 /** The simulated phone's condition. It is plain JSON, so the simulator can persist it. */
 export type DeviceState = {
@@ -18,18 +19,20 @@ export type DeviceState = {
   /** The outcome of the next permission prompts. */
   promptResult: PermissionStatus;
   isOnline: boolean;
-  wifiSsid: string | null;
+  wifi: WifiState;
   isInForeground: boolean;
   isPaymentAppInstalled: boolean;
   isStoreInstalled: boolean;
   isStorageFailing: boolean;
   isSchedulerFailing: boolean;
+  isSharingFailing: boolean;
   locale: DeviceLocale;
 };
 
 export type DeviceStore = StoreApi<DeviceState>;
 
 export const GARAGE_POSITION: Coordinates = { lat: 37.7841, lng: -122.4075 };
+export const GARAGE_SSID = 'Garage-B2';
 
 export function buildPermissionStatuses(status: PermissionStatus): PermissionStatuses {
   return Object.fromEntries(PERMISSION_KINDS.map((kind) => [kind, status])) as PermissionStatuses;
@@ -43,12 +46,13 @@ export function createDeviceStore(): DeviceStore {
     permissions: buildPermissionStatuses('undetermined'),
     promptResult: 'granted',
     isOnline: true,
-    wifiSsid: null,
+    wifi: { status: 'disconnected' },
     isInForeground: true,
     isPaymentAppInstalled: true,
     isStoreInstalled: true,
     isStorageFailing: false,
     isSchedulerFailing: false,
+    isSharingFailing: false,
     locale: { languageTag: 'en-US', currency: 'USD', uses24HourClock: true, usesMetricUnits: true },
   }));
 }

@@ -3,13 +3,19 @@ import type { Adapters } from '@/ports/adapters';
 import type { Database } from '@/ports/database';
 import type { Logger } from '@/ports/logger';
 
+import { createFakeAudioAdapters, type FakeAudioAdapters } from './audio/fake-audio-adapters';
+import { createFakeDetectors, type FakeDetectors } from './detection/fake-detectors';
 import { createDeviceStore, type DeviceStore } from './device-state';
 import { FakeAppLauncher } from './fake-app-launcher';
+import { FakeBilling } from './fake-billing';
 import { FakeClock } from './fake-clock';
+import { FakeFileSharing } from './fake-file-sharing';
 import { FakeLifecycle } from './fake-lifecycle';
+import { FakeNetwork } from './fake-network';
 import { FakeNotifications } from './fake-notifications';
 import { FakePermissions } from './fake-permissions';
 import { injectStorageFaults } from './faulty-database';
+import { createFakeTipAdapters, type FakeTipAdapters } from './tips/fake-tip-adapters';
 
 export type FakeDeviceOptions = {
   getBaseTime: () => number;
@@ -27,7 +33,13 @@ export type FakeDevice = Adapters & {
   lifecycle: FakeLifecycle;
   permissions: FakePermissions;
   notifications: FakeNotifications;
+  network: FakeNetwork;
   appLauncher: FakeAppLauncher;
+  fileSharing: FakeFileSharing;
+  detectors: FakeDetectors;
+  tips: FakeTipAdapters;
+  audio: FakeAudioAdapters;
+  billing: FakeBilling;
 };
 
 export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
@@ -58,6 +70,12 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
         return permissions.location === 'granted' ? position : null;
       },
     },
+    network: new FakeNetwork(state),
     appLauncher: new FakeAppLauncher(state, systemEvents),
+    fileSharing: new FakeFileSharing(state, systemEvents),
+    detectors: createFakeDetectors(state, clock),
+    tips: createFakeTipAdapters(state, clock),
+    audio: createFakeAudioAdapters(clock, systemEvents),
+    billing: new FakeBilling(state),
   };
 }

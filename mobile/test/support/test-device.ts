@@ -27,6 +27,7 @@ export function createTestDevice(state: Partial<DeviceState> = {}) {
 
 /** Launches the app without a React tree. Launching on the same device again is a restart. */
 export async function launchServices(device: FakeDevice = createTestDevice()) {
+  device.network.removeAllListeners();
   const services = createServices(device);
   await connectServices(device, services);
   return { device, services };

@@ -1,0 +1,5 @@
+import type { DeviceStore } from './device-state';
+
+export class FakeBilling {
+  constructor(private readonly state: DeviceStore) {}
+}

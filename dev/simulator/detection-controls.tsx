@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import type { Runtime } from '../runtime';
+
+export function DetectionControls(_props: { runtime: Runtime }): ReactNode {
+  return null;
+}
