@@ -7,6 +7,13 @@ import type { CustomTariff, HourlyTariff, RatePeriod, RateStep } from '@/domain/
 
 import { parseTime } from './time';
 
+export const PAY_BY_PHONE = {
+  name: 'PayByPhone',
+  scheme: 'paybyphone://',
+  androidPackage: 'com.paybyphone',
+  appStoreId: '448474183',
+};
+
 export function buildHourlyTariff(overrides: Partial<HourlyTariff> = {}): HourlyTariff {
   return { kind: 'hourly', hourlyRate: 200, firstHourRate: null, dailyMax: null, ...overrides };
 }

@@ -3,10 +3,11 @@ import { FakeDialogHost } from '@fivetill/dev/fakes/ui/fake-dialogs';
 import { createFakeUi } from '@fivetill/dev/fakes/ui/fake-ui';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import type { SpotDraft } from '@/domain/spot';
 import { createServices, type Services } from '@/services/create-services';
 import { createApp } from '@/start-app';
 
-import { createTestDevice, flushPromises } from './test-device';
+import { createTestDevice, flushPromises, startSessionAtSpot } from './test-device';
 import { parseTime } from './time';
 
 type RenderOptions = {
@@ -40,6 +41,11 @@ export async function renderApp({
   );
   await runAndSettle(() => undefined);
   return { device, ui, services };
+}
+
+/** Renders the app with a session that arrived at "Office garage" at 10:00. */
+export function renderWithSession(spotOverrides: Partial<SpotDraft> = {}, device?: FakeDevice) {
+  return renderApp({ device, prepare: (services) => startSessionAtSpot(services, spotOverrides) });
 }
 
 /** Runs `action`, then waits for the writes, reads and renders that follow from it. */

@@ -6,10 +6,11 @@ import { openInMemoryDatabase } from '@fivetill/dev/fakes/in-memory-database';
 import { Platform } from 'react-native';
 
 import type { SessionDraft } from '@/domain/session';
+import type { SpotDraft } from '@/domain/spot';
 import { connectServices } from '@/services/connect-services';
 import { createServices, type Services } from '@/services/create-services';
 
-import { buildTerms } from './builders';
+import { buildSpotDraft, buildTerms } from './builders';
 import { formatTime, parseTime } from './time';
 
 /** A phone with an empty database and every permission, whose clock stands at 10:00. */
@@ -37,6 +38,12 @@ export async function launchServices(device: FakeDevice = createTestDevice()) {
 export function startTestSession(services: Services, overrides: Partial<SessionDraft> = {}) {
   const draft = { terms: buildTerms(), arrivalAt: parseTime('10:00'), ...overrides };
   return services.sessions.startSession(draft);
+}
+
+/** Saves "Office garage" with `overrides` and starts a session there. */
+export async function startSessionAtSpot(services: Services, overrides: Partial<SpotDraft> = {}) {
+  const spot = await services.spots.createSpot(buildSpotDraft(overrides));
+  return startTestSession(services, { spot, terms: spot });
 }
 
 export async function launchWithSession(overrides: Partial<SessionDraft> = {}) {
