@@ -1,9 +1,29 @@
 import type { Clock } from '@/ports/clock';
+import type { Detectors } from '@/ports/detection';
 
+import { FakeBluetoothDetector } from './fake-bluetooth-detector';
+import { FakeGeofenceDetector } from './fake-geofence-detector';
+import { FakeMotionDetector } from './fake-motion-detector';
 import type { DeviceStore } from '../device-state';
 
-export type FakeDetectors = object;
+export type FakeDetectors = Detectors & {
+  geofence: FakeGeofenceDetector;
+  bluetooth: FakeBluetoothDetector;
+  motion: FakeMotionDetector;
+};
 
-export function createFakeDetectors(_state: DeviceStore, _clock: Clock): FakeDetectors {
-  return {};
+export function createFakeDetectors(state: DeviceStore, clock: Clock): FakeDetectors {
+  let backgroundHandler: (() => Promise<void>) | null = null;
+  state.subscribe(({ isInForeground }, previous) => {
+    if (previous.isInForeground && !isInForeground) void backgroundHandler?.();
+  });
+
+  return {
+    geofence: new FakeGeofenceDetector(state, clock),
+    bluetooth: new FakeBluetoothDetector(clock),
+    motion: new FakeMotionDetector(clock),
+    setBackgroundHandler(handler) {
+      backgroundHandler = handler;
+    },
+  };
 }
