@@ -1,13 +1,19 @@
+import { requireNativeModule } from 'expo';
 import { PermissionsAndroid, Platform } from 'react-native';
+
+import { waitForBleState } from '@/adapters/detection/ble-manager';
+import type { PermissionStatus } from '@/domain/permission';
 
 import type { PermissionAdapter } from './permission-adapter';
 
 const BLUETOOTH_CONNECT = 'android.permission.BLUETOOTH_CONNECT';
 
-export const bluetoothPermission: PermissionAdapter = {
+/** Implemented in modules/bluetooth-authorization. ble-plx cannot read it without prompting. */
+type BluetoothAuthorizationModule = { getStatus(): PermissionStatus };
+
+const androidPermission: PermissionAdapter = {
   async getStatus() {
-    if (Platform.OS !== 'android') return 'blocked';
-    if (Platform.Version < 31) return 'granted';
+    if (Number(Platform.Version) < 31) return 'granted';
     return (await PermissionsAndroid.check(BLUETOOTH_CONNECT)) ? 'granted' : 'undetermined';
   },
 
@@ -16,3 +22,15 @@ export const bluetoothPermission: PermissionAdapter = {
     return result === 'never_ask_again' ? 'blocked' : result;
   },
 };
+
+const iosPermission: PermissionAdapter = {
+  getStatus: async () =>
+    requireNativeModule<BluetoothAuthorizationModule>('BluetoothAuthorization').getStatus(),
+
+  async requestPermission() {
+    await waitForBleState();
+    return iosPermission.getStatus();
+  },
+};
+
+export const bluetoothPermission = Platform.OS === 'ios' ? iosPermission : androidPermission;
