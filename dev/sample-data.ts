@@ -2,7 +2,8 @@ import { pickTerms, type ParkingTerms } from '@/domain/parking-terms';
 import { createSession, endSession, type SessionSource } from '@/domain/session';
 import type { Spot, SpotDraft } from '@/domain/spot';
 import { MINUTE_MS, setTimeOfDay } from '@/domain/time';
-import { createRepositories } from '@/repositories/create-repositories';
+import { SessionRepository } from '@/repositories/session-repository';
+import { SpotRepository } from '@/repositories/spot-repository';
 import type { Services } from '@/services/create-services';
 
 import { GARAGE_POSITION, GARAGE_SSID } from './fakes/device-state';
@@ -64,7 +65,9 @@ const LIBRARY_SPOT: SpotDraft = {
 /** Adds three spots and six months of sessions. Fixed IDs make a second call replace them. */
 export async function loadSampleData(device: FakeDevice, services: Services): Promise<void> {
   const now = device.clock.getNow();
-  const repositories = createRepositories(device);
+  const database = await device.openDatabase();
+  const spotRepository = new SpotRepository(database);
+  const sessionRepository = new SessionRepository(database);
   const spots = [GARAGE_SPOT, MALL_SPOT, LIBRARY_SPOT].map((draft, index): Spot => ({
     ...draft,
     id: `sample-spot-${index}`,
@@ -72,11 +75,9 @@ export async function loadSampleData(device: FakeDevice, services: Services): Pr
     updatedAt: now,
     lastUsedAt: now - index,
   }));
-  // Opens the connection, whose PRAGMAs cannot run inside the transaction.
-  await repositories.settings.getSettings();
 
   await services.store.commitChange(async () => {
-    for (const spot of spots) await repositories.spots.saveSpot(spot);
+    for (const spot of spots) await spotRepository.saveSpot(spot);
     for (let index = 0; index < SESSION_COUNT; index += 1) {
       const spot = spots[index % SOURCES.length];
       const dayOffset = -1 - Math.floor(index ** 1.5 / 3.2);
@@ -89,11 +90,11 @@ export async function loadSampleData(device: FakeDevice, services: Services): Pr
       };
       const session = createSession(`sample-session-${index}`, draft, arrivalAt);
       const endedAt = arrivalAt + (57 + ((index * 52) % 190)) * MINUTE_MS;
-      await repositories.sessions.saveSession({
+      await sessionRepository.saveSession({
         ...endSession(session, endedAt, 'user'),
         note: spot ? null : 'Client visit',
       });
     }
-    await repositories.settings.updateSettings({ isOnboardingComplete: true });
   });
+  await services.settings.updateSettings({ isOnboardingComplete: true });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Dimensions } from 'react-native';
 
 import { createServices } from '@/services/create-services';
 
@@ -45,7 +46,10 @@ export const scenarioRunner: ScenarioRunner = {
     device.state.setState({ permissions: buildPermissionStatuses('granted') });
     await context.services.settings.updateSettings({ isOnboardingComplete: true });
 
-    for (const action of getScenario(name).setup ?? []) await action(context);
+    const { display, setup = [] } = getScenario(name);
+    // A browser has no system text size, and offers no way to set the one it reports.
+    Dimensions.get('window').fontScale = display === 'large-text' ? 2 : 1;
+    for (const action of setup) await action(context);
     launchRuntime(device, context.ui);
   },
 

@@ -3,6 +3,7 @@ import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 're
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/icon-button';
+import { ThemeProvider } from '@/components/theme-provider';
 import { RADII, SPACING } from '@/constants/layout';
 import { SECOND_MS } from '@/domain/time';
 import { useDisclosure } from '@/hooks/use-disclosure';
@@ -18,7 +19,11 @@ const MIN_SIDE_BY_SIDE_WIDTH = 800;
 
 export function SimulatorFrame(): ReactNode {
   const runtime = useStore(runtimeStore);
-  return runtime && <RunningFrame key={runtime.id} runtime={runtime} />;
+  return (
+    <ThemeProvider choice="system">
+      {runtime && <RunningFrame key={runtime.id} runtime={runtime} />}
+    </ThemeProvider>
+  );
 }
 
 /** On a wide window, a phone-sized app beside the panel. Otherwise the panel opens over the app. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
@@ -24,7 +25,7 @@ export type ListRowProps = {
   trailing?: ReactNode;
   onPress?: () => void;
   hasChevron?: boolean;
-  /** Makes the row a radio button with a check mark. */
+  /** Makes the row a radio button, whose mark replaces `leading`. */
   isSelected?: boolean;
 };
 
@@ -43,15 +44,18 @@ export function ListRow({
   hasChevron = true,
   isSelected,
 }: ListRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const isRadio = isSelected !== undefined;
   const isValueStrong = valueVariant === 'strong';
   const label = [title, subtitle, value].filter(Boolean).join(', ');
 
   const content = (
     <>
-      {leading}
+      {!isTextLarge && !isRadio && leading}
       <View style={styles.texts}>
-        <View style={[styles.titles, Boolean(subtitle) && styles.titlesWithSubtitle]}>
+        <View
+          style={[styles.titles, Boolean(subtitle) && !isTextLarge && styles.titlesWithSubtitle]}
+        >
           <AppText variant="bodyStrong" color={titleColor}>
             {title}
           </AppText>
@@ -84,8 +88,13 @@ export function ListRow({
           onPress={onPress}
           style={styles.main}
         >
+          {isRadio && (
+            <Icon
+              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+              color={isSelected ? 'accentText' : 'fieldBorder'}
+            />
+          )}
           {content}
-          {isSelected && <Icon name="checkmark" />}
           {hasChevron && !isRadio && !trailing && (
             <Icon name="chevron-forward" color="textTertiary" size={18} />
           )}

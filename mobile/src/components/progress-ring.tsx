@@ -9,8 +9,10 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
 
-const SIZE = 236;
-const STROKE_WIDTH = 14;
+const SIZE = 220;
+const STROKE_WIDTH = 13;
+/** The longest value that fits at display size, such as "1:40:00". */
+const MAX_DISPLAY_LENGTH = 7;
 const CENTER = SIZE / 2;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -60,7 +62,11 @@ export function ProgressRing({
       >
         {label}
       </AppText>
-      <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant={value.length > MAX_DISPLAY_LENGTH ? 'metric' : 'display'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </AppText>
       <AppText
@@ -84,7 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xxs,
-    paddingHorizontal: STROKE_WIDTH + SPACING.xxs,
+    paddingHorizontal: STROKE_WIDTH,
   },
   caption: { paddingHorizontal: SPACING.lg },
 });

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { ListRow, type ListRowProps } from './list-row';
-import { Toggle } from './toggle';
+import { Toggle, type ToggleProps } from './toggle';
 
-type Props = Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> & {
-  isOn: boolean;
-  onChange: (isOn: boolean) => void;
-};
+type Props = Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> & Omit<ToggleProps, 'label'>;
 
 export function ToggleRow({ isOn, onChange, ...rowProps }: Props): ReactNode {
   return (

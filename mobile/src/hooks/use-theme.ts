@@ -1,15 +1,12 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { COLORS, type Colors, type ColorScheme } from '@/constants/colors';
-import type { ThemeChoice } from '@/domain/settings';
 
-export const ThemeChoiceContext = createContext<ThemeChoice>('system');
+export const ColorSchemeContext = createContext<ColorScheme>('light');
 
 export function useTheme(): { scheme: ColorScheme; colors: Colors } {
-  const choice = use(ThemeChoiceContext);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = choice === 'system' ? systemScheme : choice;
+  const scheme = use(ColorSchemeContext);
   return { scheme, colors: COLORS[scheme] };
 }
 

@@ -1,9 +1,9 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 
+import { ThemeProvider } from '@/components/theme-provider';
 import { FormatterContext, PermissionsContext, SettingsContext } from '@/hooks/use-app-state';
 import { useAdapters, useServices, useUiAdapters } from '@/hooks/use-dependencies';
 import { useLocalQuery } from '@/hooks/use-local-query';
-import { ThemeChoiceContext } from '@/hooks/use-theme';
 import { Formatter } from '@/lib/formatter';
 
 import { FailureScreen } from './failure-screen';
@@ -33,7 +33,7 @@ export function AppStateProvider({ children }: { children: ReactNode }): ReactNo
     <SettingsContext value={data.settings}>
       <PermissionsContext value={data.permissions}>
         <FormatterContext value={formatter}>
-          <ThemeChoiceContext value={themeChoice}>{children}</ThemeChoiceContext>
+          <ThemeProvider choice={themeChoice}>{children}</ThemeProvider>
         </FormatterContext>
       </PermissionsContext>
     </SettingsContext>

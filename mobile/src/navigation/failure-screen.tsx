@@ -3,6 +3,7 @@ import { useEffect, type ComponentProps, type ReactNode } from 'react';
 
 import { ErrorState } from '@/components/error-state';
 import { Screen, ScreenScroll } from '@/components/screen';
+import { ThemeProvider } from '@/components/theme-provider';
 
 /** Replaces the whole app when it cannot start or render. */
 export function FailureScreen(props: ComponentProps<typeof ErrorState>): ReactNode {
@@ -11,10 +12,12 @@ export function FailureScreen(props: ComponentProps<typeof ErrorState>): ReactNo
   }, []);
 
   return (
-    <Screen>
-      <ScreenScroll>
-        <ErrorState {...props} />
-      </ScreenScroll>
-    </Screen>
+    <ThemeProvider choice="system">
+      <Screen>
+        <ScreenScroll>
+          <ErrorState {...props} />
+        </ScreenScroll>
+      </Screen>
+    </ThemeProvider>
   );
 }

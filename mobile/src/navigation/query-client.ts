@@ -1,9 +1,12 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { LOCAL_QUERY_KEY } from '@/hooks/use-local-query';
 import { POSITION_QUERY_KEY } from '@/hooks/use-position';
 import type { Logger } from '@/ports/logger';
 import type { Services } from '@/services/create-services';
+
+// The default, a zero timeout, can cost a frame per query in React Native.
+notifyManager.setScheduler(queueMicrotask);
 
 export function createQueryClient(services: Services, logger: Logger): QueryClient {
   const queryClient = new QueryClient({

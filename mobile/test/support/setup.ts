@@ -1,8 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
-
-// React Query otherwise notifies on a timer, after the test's act() scope has closed.
-notifyManager.setScheduler(queueMicrotask);
-
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

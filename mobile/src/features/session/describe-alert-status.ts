@@ -40,8 +40,6 @@ function explainMissingAlert(session: Session, nextCharge: Charge): string | nul
     return nextAlertAt === null ? null : 'Only the time limit alerts while muted.';
   if (nextAlertAt !== null && nextAlertAt < nextCharge.boundaryAt) return null;
 
-  if (nextCharge.boundaryAt <= (session.plannedLeaveAt ?? 0))
-    return 'One alert, timed to your plan.';
   if (nextCharge.boundaryAt <= arrivalAt + minStayMin * MINUTE_MS) {
     return `No alerts during your usual ${formatMinutes(minStayMin)} stay.`;
   }

@@ -6,6 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Touchable } from '@/components/touchable';
 import { SPACING } from '@/constants/layout';
 import { FIXED_LAYOUT_FONT_SCALE } from '@/constants/typography';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { createStyleHook } from '@/hooks/use-theme';
 
 const MAX_BAR_HEIGHT = 72;
@@ -27,6 +28,7 @@ export function MonthBar({
   onPress,
 }: Props): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const height = Math.max(MIN_BAR_HEIGHT, heightRatio * MAX_BAR_HEIGHT);
 
   return (
@@ -46,7 +48,7 @@ export function MonthBar({
         align="center"
         maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
       >
-        {format(monthAt, 'MMM')}
+        {format(monthAt, isTextLarge ? 'MMMMM' : 'MMM')}
       </AppText>
     </Touchable>
   );

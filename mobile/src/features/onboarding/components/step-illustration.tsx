@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Row } from '@/components/flex';
@@ -9,26 +9,20 @@ import { RADII, SPACING } from '@/constants/layout';
 import type { OnboardingStep } from '@/features/onboarding/onboarding-steps';
 import { createStyleHook } from '@/hooks/use-theme';
 
-export function StepIllustration({ step }: { step: OnboardingStep }): ReactNode {
+/** Below this window height, the graphic would push the message off screen. */
+const MIN_HEIGHT_FOR_GRAPHIC = 700;
+
+type Props = { step: OnboardingStep };
+
+export function StepIllustration({ step }: Props): ReactNode {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View aria-hidden>
-      {step.icon ? (
-        <View style={[styles.circle, styles.outerCircle]}>
-          <View style={[styles.circle, styles.middleCircle]}>
-            <View style={[styles.circle, styles.innerCircle]}>
-              <Icon name={step.icon} color="textOnAccent" size={44} />
-            </View>
-          </View>
+      {height / fontScale >= MIN_HEIGHT_FOR_GRAPHIC && (
+        <View style={styles.graphic}>
+          <StepGraphic step={step} />
         </View>
-      ) : (
-        <ProgressRing
-          progress={55 / 60}
-          tone="accent"
-          label="Next charge in"
-          value="05:00"
-          caption="Time to head back"
-        />
       )}
       <Row style={styles.notification}>
         <View style={styles.appIcon}>
@@ -47,6 +41,30 @@ export function StepIllustration({ step }: { step: OnboardingStep }): ReactNode 
   );
 }
 
+function StepGraphic({ step }: Props): ReactNode {
+  const styles = useStyles();
+  if (!step.icon) {
+    return (
+      <ProgressRing
+        progress={55 / 60}
+        tone="accent"
+        label="Next charge in"
+        value="05:00"
+        caption="Time to head back"
+      />
+    );
+  }
+  return (
+    <View style={[styles.circle, styles.outerCircle]}>
+      <View style={[styles.circle, styles.middleCircle]}>
+        <View style={[styles.circle, styles.innerCircle]}>
+          <Icon name={step.icon} color="textOnAccent" size={44} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
 const useStyles = createStyleHook((colors) => ({
   circle: {
     aspectRatio: 1,
@@ -58,8 +76,8 @@ const useStyles = createStyleHook((colors) => ({
   outerCircle: { width: 236, borderWidth: 1, borderColor: colors.accentOverlay },
   middleCircle: { width: 164, backgroundColor: colors.accentOverlay },
   innerCircle: { width: 96, backgroundColor: colors.accentFill },
+  graphic: { marginBottom: -SPACING.lg },
   notification: {
-    marginTop: -SPACING.xl,
     marginHorizontal: SPACING.xs,
     padding: SPACING.md,
     borderRadius: RADII.sheet,

@@ -55,7 +55,7 @@ export function OnboardingPage(): ReactNode {
         <Column gap="xl" justify="center" style={styles.body}>
           <StepIllustration step={step} />
           <Column style={styles.texts}>
-            <AppText role="heading" variant="title" align="center">
+            <AppText role="heading" variant="title" align="center" style={styles.title}>
               {step.title}
             </AppText>
             <AppText color="textSecondary" align="center">
@@ -82,6 +82,7 @@ const useStyles = createStyleHook((colors) => ({
   reachedSegment: { backgroundColor: colors.accentFill },
   body: { flexGrow: 1 },
   texts: { paddingHorizontal: SPACING.md },
+  title: { maxWidth: 280, alignSelf: 'center' },
   // As tall without Skip as with it, so that the main button stays in place from step to step.
   actions: { minHeight: 120, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
 }));

@@ -1,13 +1,14 @@
 import type { Coordinates } from '@fivetill/contract';
 import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { FieldRow } from '@/components/field-row';
 import { FormField } from '@/components/form-field';
+import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
-import { RADII, SPACING } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
 import { parseCoordinatePair, type Axis } from '@/domain/coordinates';
 import { useLocateAction } from '@/features/position/hooks/use-locate-action';
 import {
@@ -21,6 +22,7 @@ import { createStyleHook } from '@/hooks/use-theme';
 import { parseForm } from '@/lib/form-parser';
 import type { PinMapProps } from '@/ports/map';
 
+const LOCATE_LABEL = 'Use my position';
 const AXIS_LABELS: Record<Axis, string> = { lat: 'Latitude', lng: 'Longitude' };
 const AXES: Axis[] = ['lat', 'lng'];
 
@@ -72,16 +74,6 @@ export function PositionFields({ circle, children }: Props): ReactNode {
   }
 
   const locateAction = useLocateAction(setPosition);
-  const locateButton = (
-    <Button
-      label="Use my position"
-      icon="locate"
-      variant="accent"
-      size="compact"
-      isLoading={locateAction.isRunning}
-      onPress={locateAction.run}
-    />
-  );
 
   return (
     <>
@@ -92,7 +84,13 @@ export function PositionFields({ circle, children }: Props): ReactNode {
             circle={circle}
             onPositionChange={setPosition}
           />
-          <View style={styles.mapButton}>{locateButton}</View>
+          <View style={styles.mapButton}>
+            {locateAction.isRunning ? (
+              <ActivityIndicator aria-label="Finding your position" />
+            ) : (
+              <IconButton icon="locate" label={LOCATE_LABEL} onPress={locateAction.run} />
+            )}
+          </View>
         </View>
       ) : (
         <>
@@ -101,7 +99,14 @@ export function PositionFields({ circle, children }: Props): ReactNode {
             title="The map isn’t available"
             message="Use your position, or paste coordinates from a maps app."
           />
-          {locateButton}
+          <Button
+            label={LOCATE_LABEL}
+            icon="locate"
+            variant="accent"
+            size="compact"
+            isLoading={locateAction.isRunning}
+            onPress={locateAction.run}
+          />
         </>
       )}
       <FieldRow>
@@ -133,5 +138,14 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.track,
   },
-  mapButton: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
+  mapButton: {
+    position: 'absolute',
+    top: SPACING.xs,
+    right: SPACING.xs,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+    backgroundColor: colors.card,
+  },
 }));

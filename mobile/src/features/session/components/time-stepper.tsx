@@ -31,6 +31,7 @@ export function TimeStepper({
   onPickTime,
 }: Props): ReactNode {
   const formatter = useFormatter();
+  const [digits, dayPeriod] = formatter.formatTime(at).split(/\s/);
   const earlierAt = at - stepMin * MINUTE_MS;
   const laterAt = at + stepMin * MINUTE_MS;
 
@@ -53,7 +54,8 @@ export function TimeStepper({
             style={styles.time}
           >
             <AppText variant="metric" numberOfLines={1} adjustsFontSizeToFit>
-              {formatter.formatTime(at)}
+              {digits}
+              {dayPeriod && <AppText variant="badge"> {dayPeriod}</AppText>}
             </AppText>
             <AppText variant="small" color="accentText" align="center">
               {formatter.formatDay(at, now)} · Edit
@@ -76,5 +78,5 @@ export function TimeStepper({
 
 const styles = StyleSheet.create({
   step: { flex: 1, paddingHorizontal: 0 },
-  time: { flex: 2.3, minHeight: MIN_TOUCH_SIZE, alignItems: 'center' },
+  time: { flex: 2.1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center' },
 });

@@ -1,22 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Row } from '@/components/flex';
-import { Icon } from '@/components/icon';
-import { ListGroup } from '@/components/list-group';
-import { ListRow } from '@/components/list-row';
 import { Screen, ScreenScroll } from '@/components/screen';
 import { TabHeader } from '@/components/tab-header';
-import { ToggleRow } from '@/components/toggle-row';
 import { SPACING } from '@/constants/layout';
 import type { Session } from '@/domain/session';
 import { AutoEndNotice } from '@/features/detection/components/auto-end-notice';
 import { PayButton } from '@/features/payment/components/pay-button';
 import { AlertHealthNotice } from '@/features/session/components/alert-health-notice';
 import { AlertStatusRow } from '@/features/session/components/alert-status-row';
-import { FindCarRow } from '@/features/session/components/find-car-row';
 import { SessionActions } from '@/features/session/components/session-actions';
 import { SessionMetrics } from '@/features/session/components/session-metrics';
 import {
@@ -24,21 +18,21 @@ import {
   PlanNotice,
   TimeLimitNotice,
 } from '@/features/session/components/session-notices';
+import { SessionOptions } from '@/features/session/components/session-options';
 import { SessionTimer } from '@/features/session/components/session-timer';
 import { useDeadlineReconciliation } from '@/features/session/hooks/use-deadline-reconciliation';
 import { useSessionNow } from '@/features/session/hooks/use-session-now';
-import { useUpdateSession } from '@/features/session/hooks/use-update-session';
 import { useAction } from '@/hooks/use-action';
 import { useFormatter } from '@/hooks/use-app-state';
 import { useServices, useUiAdapters } from '@/hooks/use-dependencies';
-import { describeTariff } from '@/lib/describe-tariff';
+import { createStyleHook } from '@/hooks/use-theme';
 
 export function SessionPage({ session }: { session: Session }): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { sessions } = useServices();
   const { haptics } = useUiAdapters();
-  const updateSession = useUpdateSession(session.id);
   const now = useSessionNow(session);
   useDeadlineReconciliation(session, now);
 
@@ -64,22 +58,7 @@ export function SessionPage({ session }: { session: Session }): ReactNode {
         <AlertStatusRow session={session} now={now} />
         <SessionActions session={session} />
         <AutoEndNotice session={session} />
-        <ListGroup>
-          <FindCarRow session={session} />
-          <ListRow
-            leading={<Icon name="pricetag-outline" />}
-            title="Rates and limits"
-            subtitle={describeTariff(session, formatter)}
-            onPress={() => navigation.navigate('SessionRates')}
-          />
-          <ToggleRow
-            leading={<Icon name="notifications-off-outline" />}
-            title="Mute fee alerts"
-            subtitle="For this session. A time limit still alerts."
-            isOn={session.isMuted}
-            onChange={(isMuted) => updateSession({ isMuted })}
-          />
-        </ListGroup>
+        <SessionOptions session={session} />
       </ScreenScroll>
       <Row align="stretch" style={styles.footer}>
         <Button label="End" variant="secondary" onPress={endAction.run} style={styles.end} />
@@ -89,8 +68,13 @@ export function SessionPage({ session }: { session: Session }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+const useStyles = createStyleHook((colors) => ({
+  footer: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   end: { flex: 1 },
   pay: { flex: 2 },
-});
+}));

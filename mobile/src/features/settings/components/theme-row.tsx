@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName } from '@/components/icon';
+import { Icon } from '@/components/icon';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
@@ -9,10 +9,10 @@ import { useSettings } from '@/hooks/use-app-state';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 
-const THEME_OPTIONS: { choice: ThemeChoice; label: string; icon: IconName }[] = [
-  { choice: 'system', label: 'Same as phone', icon: 'phone-portrait-outline' },
-  { choice: 'light', label: 'Light', icon: 'sunny-outline' },
-  { choice: 'dark', label: 'Dark', icon: 'moon-outline' },
+const THEME_OPTIONS: { choice: ThemeChoice; label: string }[] = [
+  { choice: 'system', label: 'Same as phone' },
+  { choice: 'light', label: 'Light' },
+  { choice: 'dark', label: 'Dark' },
 ];
 
 export function ThemeRow(): ReactNode {
@@ -36,10 +36,9 @@ export function ThemeRow(): ReactNode {
       {sheet.isOpen && (
         <Sheet title="Theme" onClose={sheet.close}>
           <ListGroup>
-            {THEME_OPTIONS.map(({ choice, label, icon }) => (
+            {THEME_OPTIONS.map(({ choice, label }) => (
               <ListRow
                 key={choice}
-                leading={<Icon name={icon} />}
                 title={label}
                 isSelected={choice === theme}
                 onPress={() => selectTheme(choice)}
