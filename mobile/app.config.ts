@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withAndroidManifest } from 'expo/config-plugins';
+import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 
 import PAYMENT_APPS from './src/constants/payment-apps.json';
 
@@ -17,6 +17,38 @@ const USAGE_DESCRIPTIONS = {
   bluetooth: 'Fivetill notices that you’ve parked when your car’s Bluetooth disconnects.',
   microphone: 'Fivetill uses the microphone only while you record your own reminder.',
 };
+
+/** The project template and the libraries' manifests add these. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  // react-native-ble-plx scans only on iOS.
+  'android.permission.BLUETOOTH_ADMIN',
+  'android.permission.BLUETOOTH_SCAN',
+  // expo-secure-store: the token needs no biometric check.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // expo-notifications: no remote push, install referrer or launcher badge.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 const config: ExpoConfig = {
   name: 'Fivetill',
@@ -47,11 +79,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   plugins: [
     [
@@ -77,6 +105,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: USAGE_DESCRIPTIONS.location,
         locationAlwaysAndWhenInUsePermission: USAGE_DESCRIPTIONS.backgroundLocation,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: USAGE_DESCRIPTIONS.motion,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
@@ -98,10 +127,23 @@ const config: ExpoConfig = {
   ],
 };
 
-// Android 11 and later hide any other app that the manifest does not list.
-export default withAndroidManifest(config, (manifestConfig) => {
-  const packages = PAYMENT_APPS.map((app) => ({ $: { 'android:name': app.androidPackage } }));
-  const { manifest } = manifestConfig.modResults;
-  manifest.queries = [{ ...manifest.queries[0], package: packages }];
-  return manifestConfig;
-});
+/** Android 11 and later hide any other app that the manifest does not list. */
+function withPaymentAppQueries(baseConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(baseConfig, (manifestConfig) => {
+    const packages = PAYMENT_APPS.map((app) => ({ $: { 'android:name': app.androidPackage } }));
+    const { manifest } = manifestConfig.modResults;
+    manifest.queries = [{ ...manifest.queries[0], package: packages }];
+    return manifestConfig;
+  });
+}
+
+/** expo-task-manager always adds this mode, but location tasks do not use it. */
+function withoutBackgroundFetch(baseConfig: ExpoConfig): ExpoConfig {
+  return withInfoPlist(baseConfig, (plistConfig) => {
+    const modes = plistConfig.modResults.UIBackgroundModes as string[];
+    plistConfig.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+    return plistConfig;
+  });
+}
+
+export default withoutBackgroundFetch(withPaymentAppQueries(config));
