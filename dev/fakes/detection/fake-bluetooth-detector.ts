@@ -8,12 +8,18 @@ import { FakeDetector } from './fake-detector';
 export const CAR_DEVICE: BluetoothDevice = { id: '00:00:5E:00:53:01', name: 'Corolla hands-free' };
 export const HEADPHONES_DEVICE: BluetoothDevice = { id: '00:00:5E:00:53:02', name: 'Headphones' };
 
+export const DEVICE_LISTS: Record<'paired' | 'empty' | 'off', BluetoothDeviceList> = {
+  paired: { status: 'on', devices: [CAR_DEVICE, HEADPHONES_DEVICE] },
+  empty: { status: 'on', devices: [] },
+  off: { status: 'off' },
+};
+
 export class FakeBluetoothDetector
   extends FakeDetector<BluetoothSignal>
   implements BluetoothDetector
 {
-  deviceList: BluetoothDeviceList = { status: 'on', devices: [CAR_DEVICE, HEADPHONES_DEVICE] };
   deviceIds: string[] = [];
+  private deviceList = DEVICE_LISTS.paired;
 
   constructor(private readonly clock: Clock) {
     super();
@@ -27,6 +33,10 @@ export class FakeBluetoothDetector
   async listDevices(): Promise<BluetoothDeviceList> {
     this.assertWorking();
     return this.deviceList;
+  }
+
+  setDeviceList(deviceList: BluetoothDeviceList): void {
+    this.deviceList = deviceList;
   }
 
   /** The app receives the change only if it monitors the device. */

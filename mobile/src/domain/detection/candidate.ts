@@ -70,10 +70,6 @@ export function buildPrompt(candidate: Candidate | null): Prompt | null {
   };
 }
 
-export function isPromptOpen({ promptAt, expiresAt }: Prompt, now: number): boolean {
-  return now >= promptAt && now < expiresAt;
-}
-
 /** The arrival for "Yes, 10 min ago". */
 export function getBackdatedArrivalAt({ arrivalAt }: Prompt, now: number): number {
   return Math.min(arrivalAt, now - BACKDATE_MS);

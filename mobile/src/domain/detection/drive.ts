@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 
-const MIN_DRIVE_MS = 2 * MINUTE_MS;
+export const MIN_DRIVE_MS = 2 * MINUTE_MS;
 /** A longer stop ends the drive. Walking within it means that the driver parked. */
 export const MAX_STOP_MS = 5 * MINUTE_MS;
 

@@ -18,9 +18,11 @@ import { DetectionStore, type DetectionSnapshot } from './detection-store';
 import { SensorController } from './sensor-controller';
 import { SignalLocator } from './signal-locator';
 
+export type PromptWithSpot = Prompt & { spot: Spot | null };
+
 export type DetectionStatus = {
   /** Also set during the dwell, before `promptAt`. */
-  prompt: (Prompt & { spot: Spot | null }) | null;
+  prompt: PromptWithSpot | null;
   /** When the active session ends if the driving continues. */
   driveAwayDeadlineAt: number | null;
   failedSources: DetectionSource[];
@@ -60,6 +62,11 @@ export class DetectionService {
   async handleWake(): Promise<void> {
     if (this.adapters.lifecycle.isInForeground()) this.sensors.requestRenewal();
     await this.reconcileDetection('wake');
+  }
+
+  /** Call when a deadline of `getStatus` passes with the app on screen. Never rejects. */
+  handleDeadline(): Promise<void> {
+    return this.logFailure(this.detectionStore.commitIfChanged([]));
   }
 
   async getStatus(): Promise<DetectionStatus> {

@@ -1,11 +1,31 @@
 import type { ReactNode } from 'react';
 
+import { Icon } from '@/components/icon';
+import { ListRow } from '@/components/list-row';
 import type { BluetoothDevice } from '@/domain/settings';
+import { useDisclosure } from '@/hooks/use-disclosure';
 
-export function BluetoothDeviceRow(_props: {
+import { BluetoothDeviceSheet } from './bluetooth-device-sheet';
+
+type Props = {
   title: string;
   device: BluetoothDevice | null;
   onChange: (device: BluetoothDevice | null) => void;
-}): ReactNode {
-  return null;
+};
+
+export function BluetoothDeviceRow({ title, device, onChange }: Props): ReactNode {
+  const sheet = useDisclosure();
+  return (
+    <>
+      <ListRow
+        leading={<Icon name="bluetooth" />}
+        title={title}
+        value={device?.name ?? 'None'}
+        onPress={sheet.open}
+      />
+      {sheet.isOpen && (
+        <BluetoothDeviceSheet device={device} onChange={onChange} onClose={sheet.close} />
+      )}
+    </>
+  );
 }
