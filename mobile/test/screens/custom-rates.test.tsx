@@ -50,6 +50,15 @@ it('previews the cost of 1, 2, 3, 4 and 8 hours', async () => {
   ]);
 });
 
+it('gives a weekend rate precedence over an evening rate entered before it', async () => {
+  const { services } = await enterRisingRates();
+  await pressControls('Add evening or weekend rates', 'Free nights');
+  await pressControls('Add evening or weekend rates', 'Weekends');
+  await fillField('Special rate 2 step 1 price', '3');
+
+  expect((await startAndGetTariff(services)).periods[0].weekdays).toEqual([6, 7]);
+});
+
 it('accepts a typed step length', async () => {
   const { services } = await enterRisingRates();
   await pressControl('Step 1 length');

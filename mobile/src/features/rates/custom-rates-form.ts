@@ -60,15 +60,19 @@ export function parseCustomRates(
     }));
   }
 
+  // The first matching period applies, and on a sign "Saturday" overrides "every evening".
+  const periods = [...values.periods.entries()]
+    .sort(([, first], [, second]) => first.weekdays.length - second.weekdays.length)
+    .map(([index, period]) => ({
+      ...period,
+      weekdays: readField(`customRates.periods.${index}.weekdays`, parseWeekdays(period.weekdays)),
+      steps: parseSteps(`customRates.periods.${index}.steps`, period.steps),
+    }));
+
   return {
     kind: 'custom',
     steps: parseSteps('customRates.steps', values.steps),
-    periods: values.periods.map((period, index) => ({
-      weekdays: readField(`customRates.periods.${index}.weekdays`, parseWeekdays(period.weekdays)),
-      startTime: period.startTime,
-      endTime: period.endTime,
-      steps: parseSteps(`customRates.periods.${index}.steps`, period.steps),
-    })),
+    periods,
     freeExitMin: readField(
       'customRates.freeExitMin',
       parseMinutesField(values.freeExitMin, 'Free exit', FREE_EXIT_RANGE),

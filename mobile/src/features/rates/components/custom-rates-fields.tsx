@@ -7,7 +7,7 @@ import { Card } from '@/components/card';
 import { MinutesField } from '@/components/form-field';
 import { SectionHeader } from '@/components/section-header';
 import { TextButton } from '@/components/text-button';
-import { MAX_PERIOD_COUNT, type PeriodValues } from '@/features/rates/custom-rates-form';
+import { MAX_PERIOD_COUNT } from '@/features/rates/custom-rates-form';
 import { PERIOD_TEMPLATES } from '@/features/rates/rate-templates';
 import type { TermsValues } from '@/features/rates/terms-form';
 import { useUiAdapters } from '@/hooks/use-dependencies';
@@ -39,12 +39,6 @@ export function CustomRatesFields({ currency }: { currency: string }): ReactNode
     });
   }
 
-  function addPeriod(period: PeriodValues): void {
-    // On a sign, a whole-day rate such as Sunday's overrides the evening and night rates.
-    const index = period.startTime === period.endTime ? 0 : periods.fields.length;
-    periods.insert(index, period, { shouldFocus: false });
-  }
-
   return (
     <>
       <Card>
@@ -61,7 +55,6 @@ export function CustomRatesFields({ currency }: { currency: string }): ReactNode
           key={period.id}
           index={index}
           currency={currency}
-          onMoveUp={() => periods.swap(index, index - 1)}
           onRemove={() => periods.remove(index)}
         />
       ))}
@@ -83,7 +76,7 @@ export function CustomRatesFields({ currency }: { currency: string }): ReactNode
         <TemplateSheet
           title="When is the price different?"
           templates={PERIOD_TEMPLATES}
-          onSelect={addPeriod}
+          onSelect={(period) => periods.append(period, { shouldFocus: false })}
           onClose={templateSheet.close}
         />
       )}

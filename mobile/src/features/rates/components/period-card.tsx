@@ -25,10 +25,10 @@ const WEEKDAY_NAMES = [
   'Sunday',
 ];
 
-type Props = { index: number; currency: string; onMoveUp: () => void; onRemove: () => void };
+type Props = { index: number; currency: string; onRemove: () => void };
 
 /** The rates that replace the main ones on chosen days and hours. */
-export function PeriodCard({ index, currency, onMoveUp, onRemove }: Props): ReactNode {
+export function PeriodCard({ index, currency, onRemove }: Props): ReactNode {
   const name = `customRates.periods.${index}` as const;
   const title = `Special rate ${index + 1}`;
   const { field: start } = useController({ name: `${name}.startTime` });
@@ -36,7 +36,7 @@ export function PeriodCard({ index, currency, onMoveUp, onRemove }: Props): Reac
   const hints = [
     start.value === end.value && 'Lasts 24 hours.',
     start.value > end.value && 'Runs into the next day.',
-    index > 0 && 'Where special rates overlap, the upper one applies.',
+    index > 0 && 'Where special rates overlap, the one with fewer days applies.',
   ].filter(Boolean);
 
   return (
@@ -45,16 +45,7 @@ export function PeriodCard({ index, currency, onMoveUp, onRemove }: Props): Reac
         placement="card"
         title={title}
         action={
-          <Row gap="md">
-            {index > 0 && (
-              <TextButton
-                label="Move up"
-                accessibilityLabel={`Move up ${title}`}
-                onPress={onMoveUp}
-              />
-            )}
-            <TextButton label="Remove" accessibilityLabel={`Remove ${title}`} onPress={onRemove} />
-          </Row>
+          <TextButton label="Remove" accessibilityLabel={`Remove ${title}`} onPress={onRemove} />
         }
       />
       <WeekdayChips name={`${name}.weekdays`} />
