@@ -68,10 +68,22 @@ export class AlertReconciler {
     if (this.scheduledContent.get(id) === content) return;
 
     const data = { kind: alert.kind, sessionId: session.id };
-    await this.adapters.alertScheduler.schedule(id, deliveryAt, title, body, data);
+    try {
+      await this.adapters.alertScheduler.schedule(id, deliveryAt, title, body, data);
+    } catch (error) {
+      await this.deleteLogIfDropped(id);
+      throw error;
+    }
     const boundaryAt = alert.charge?.boundaryAt ?? null;
     await this.repositories.alertLogs.saveLog({ ...data, id, firedAt: deliveryAt, boundaryAt });
     this.scheduledContent.set(id, content);
+  }
+
+  /** The row of an alert that the OS dropped would later count as delivered and prevent a retry. */
+  private async deleteLogIfDropped(id: string): Promise<void> {
+    const { alertScheduler, clock } = this.adapters;
+    if ((await alertScheduler.listIds()).includes(id)) return;
+    await this.repositories.alertLogs.deleteIfPending(id, clock.getNow());
   }
 
   private async cancelAlertsExcept(retainedIds: string[]): Promise<void> {

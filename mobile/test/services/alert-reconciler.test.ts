@@ -1,6 +1,7 @@
 import {
   advanceInBackground,
   createTestDevice,
+  flushPromises,
   launchServices,
   launchWithSession,
   listDeliveredTimes,
@@ -170,6 +171,19 @@ describe('faults', () => {
     await launchServices(device);
 
     expect(listPendingTimes(device)).toHaveLength(23);
+  });
+
+  it('delivers a dropped alert whose rescheduling failed while its charge is still ahead', async () => {
+    const { device } = await launchWithSession();
+    await device.notifications.cancelAll();
+    device.state.setState({ isSchedulerFailing: true });
+    await launchServices(device);
+    await flushPromises();
+    device.state.setState({ isSchedulerFailing: false });
+
+    await openAppAt(device, '10:57');
+
+    expect(listDeliveredTimes(device)).toEqual(['10:57']);
   });
 
   it('retries a failed cancel call on the next wake', async () => {
