@@ -1,5 +1,14 @@
 import type { ReactNode } from 'react';
 
-export function PlaceholderAdSlot(): ReactNode {
-  return null;
+import { Notice } from '@/components/notice';
+import type { AdSlotProps } from '@/ports/ad-slot';
+
+export function PlaceholderAdSlot({ onOpenOffer }: AdSlotProps): ReactNode {
+  return (
+    <Notice
+      icon="megaphone-outline"
+      title="Sample ad"
+      actions={[{ label: 'Hide ads', onPress: onOpenOffer }]}
+    />
+  );
 }
