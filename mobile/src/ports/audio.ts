@@ -19,16 +19,16 @@ export type RecordedFile = {
   wasInterrupted: boolean;
 };
 
-export type AudioRecorder = {
-  /** Resolves once the microphone is released. Every outcome, a rejection too, can leave a file. */
-  recordFile(request: RecordingRequest): Promise<RecordedFile>;
-};
-
 export type PlaybackRequest = {
   /** Stops the playback, or prevents it if it has not started. */
   signal: AbortSignal;
   /** Called when the device reports that audio is playing. */
   onStart?: () => void;
+};
+
+export type AudioRecorder = {
+  /** Resolves once the microphone is released. Every outcome, a rejection too, can leave a file. */
+  recordFile(request: RecordingRequest): Promise<RecordedFile>;
 };
 
 /** Each method resolves when the playback has ended or was stopped, and rejects if it fails. */

@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { saveRecording } from './recording-helpers';
-import {
-  fillField,
-  pressControl,
-  pressControls,
-  renderApp,
-  runAndSettle,
-} from '../support/render-app';
+import { fillField, pressControls, renderApp, runAndSettle } from '../support/render-app';
 
 const TEXT_LABEL = 'What should it say?';
 
@@ -34,7 +28,7 @@ async function recordFor(device, durationMs) {
 }
 
 async function typePayAlert(text) {
-  await pressControl('Type text for pay alert');
+  await pressControls('Type text for pay alert');
   await fillField(TEXT_LABEL, text);
 }
 
@@ -55,7 +49,7 @@ describe('the microphone', () => {
     const { device } = await openPageWithMicrophone('undetermined');
     expect(await device.permissions.getStatus('microphone')).toBe('undetermined');
 
-    await pressControl('Record pay alert');
+    await pressControls('Record pay alert');
 
     expect(await device.permissions.getStatus('microphone')).toBe('granted');
   });
@@ -63,7 +57,7 @@ describe('the microphone', () => {
   it('when denied, shows a notice instead of the recorder', async () => {
     await openPageWithMicrophone('undetermined', 'denied');
 
-    await pressControl('Record pay alert');
+    await pressControls('Record pay alert');
 
     expect(screen.getByText('The microphone is off')).toBeOnTheScreen();
     expect(screen.queryByText('Start recording')).toBeNull();
@@ -73,7 +67,7 @@ describe('the microphone', () => {
     const { device } = await openPageWithMicrophone('blocked');
     const openSystemSettings = jest.spyOn(device.permissions, 'openSystemSettings');
 
-    await pressControl('Open settings');
+    await pressControls('Open settings');
 
     expect(openSystemSettings).toHaveBeenCalledTimes(1);
   });
@@ -128,7 +122,7 @@ describe('the recorder', () => {
     const { device } = await openPage();
     await recordFor(device, 4000);
 
-    await pressControl('Close sheet');
+    await pressControls('Close sheet');
 
     expect(device.audio.recorder.isRecording).toBe(false);
     expect(device.audio.files.listFiles()).toEqual([]);
@@ -140,7 +134,7 @@ describe('typed text', () => {
     await openPage();
     await typePayAlert(' Pay now ');
 
-    await pressControl('Save text');
+    await pressControls('Save');
 
     expect(screen.getByLabelText('Spoken text, “Pay now”')).toBeOnTheScreen();
   });
@@ -149,7 +143,7 @@ describe('typed text', () => {
     const { device } = await openPage();
     await typePayAlert('Pay now');
 
-    await pressControl('Listen');
+    await pressControls('Listen');
 
     expect(device.audio.player.currentSource).toBe('Pay now');
   });
@@ -161,7 +155,7 @@ describe('typed text', () => {
     await openPage();
     await typePayAlert(text);
 
-    await pressControl('Save text');
+    await pressControls('Save');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -171,7 +165,7 @@ describe('typed text', () => {
     await typePayAlert('Pay now');
     device.state.setState({ isStorageFailing: true });
 
-    await pressControl('Save text');
+    await pressControls('Save');
 
     expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('Pay now');
   });
@@ -198,7 +192,7 @@ describe('typed text', () => {
 describe('a saved recording', () => {
   it('shows that it is playing until it ends', async () => {
     const { device } = await openPageWithRecording();
-    await pressControl('Play pay alert');
+    await pressControls('Play pay alert');
     expect(screen.getByText('Playing…')).toBeOnTheScreen();
 
     await runAndSettle(() => device.clock.advanceBy(3000));
@@ -218,7 +212,7 @@ describe('a saved recording', () => {
     const { device } = await openPageWithRecording();
     device.audio.player.behavior = 'fail';
 
-    await pressControl('Play pay alert');
+    await pressControls('Play pay alert');
 
     expect(screen.getByText(/^Couldn’t play that/)).toBeOnTheScreen();
   });
@@ -232,6 +226,18 @@ describe('a saved recording', () => {
     await pressControls('Delete pay alert', answer);
 
     expect(screen.queryAllByText('Your recording')).toHaveLength(expectedCount);
+  });
+
+  it.each([
+    ['Replace', 'Spoken text'],
+    ['Keep', 'Your recording'],
+  ])('after "%s" when saving text over it, shows "%s"', async (answer, expectedTitle) => {
+    await openPageWithRecording();
+    await typePayAlert('Pay now');
+
+    await pressControls('Save', answer);
+
+    expect(screen.getByText(expectedTitle, { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('is marked if its file is missing', async () => {

@@ -4,13 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { HouseAdSlot } from '@/adapters/ads/house-ad-slot';
 
 import { storeEndedSession } from '../support/history';
-import {
-  advanceTo,
-  pressControl,
-  pressControls,
-  renderApp,
-  runAndSettle,
-} from '../support/render-app';
+import { advanceTo, pressControls, renderApp, runAndSettle } from '../support/render-app';
 import { startTestSession } from '../support/test-device';
 
 const AD_TITLE = 'Fivetill without ads';
@@ -29,7 +23,7 @@ function renderWithAds(settings = {}) {
 it.each(AD_TABS)('shows an ad on %s', async (tab) => {
   await renderWithAds();
 
-  await pressControl(tab);
+  await pressControls(tab);
 
   expect(screen.getByText(AD_TITLE)).toBeOnTheScreen();
 });
@@ -37,7 +31,7 @@ it.each(AD_TABS)('shows an ad on %s', async (tab) => {
 it.each(AD_TABS)('shows a buyer no ad on %s', async (tab) => {
   await renderWithAds({ adsRemoved: true });
 
-  await pressControl(tab);
+  await pressControls(tab);
 
   expect(screen.queryByText(AD_TITLE)).toBeNull();
 });
@@ -47,7 +41,7 @@ it.each(['Home', 'Start parking here', 'Spots', 'Settings'])(
   async (label) => {
     await renderWithAds();
 
-    await pressControl(label);
+    await pressControls(label);
 
     expect(screen.queryByText(AD_TITLE, { includeHiddenElements: true })).toBeNull();
   },

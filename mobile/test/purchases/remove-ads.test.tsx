@@ -48,7 +48,7 @@ it.each([
 it('removes the ads when a pending purchase is approved', async () => {
   const device = await openSettings({ outcome: 'pending' });
   await pressControl('Remove ads');
-  expect(screen.getByText('Pending')).toBeOnTheScreen();
+  expect(screen.getByText('Purchase pending')).toBeOnTheScreen();
 
   await runAndSettle(() => device.billing.approvePurchase());
 

@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { ListGroup } from '@/components/list-group';
 import { ListRow, type ListRowProps } from '@/components/list-row';
@@ -41,8 +40,9 @@ function PurchaseRow(): ReactNode {
     }
     if (pendingQuery.data) {
       return {
+        leading: <Icon name="hourglass-outline" color="warning" />,
+        title: 'Purchase pending',
         subtitle: 'Waiting for payment or approval',
-        badge: <Badge label="Pending" tone="warning" />,
         // StoreKit never reports a declined approval, so the user must be able to ask again.
         onPress: purchaseAction.run,
       };

@@ -25,7 +25,6 @@ type Props = {
 export function ClipCard({ purpose, clip, onRecord, onType }: Props): ReactNode {
   const styles = useStyles();
   const { icon, title, name, description } = PURPOSE_DETAILS[purpose];
-  const recordLabel = clip?.type === 'recording' ? 'Re-record' : 'Record';
   const typeLabel = clip?.type === 'tts' ? 'Edit text' : 'Type text';
   const buttonProps = { variant: 'accent', size: 'compact', style: styles.button } as const;
 
@@ -57,8 +56,8 @@ export function ClipCard({ purpose, clip, onRecord, onType }: Props): ReactNode 
         <Button
           {...buttonProps}
           icon="mic-outline"
-          label={recordLabel}
-          accessibilityLabel={`${recordLabel} ${name}`}
+          label="Record"
+          accessibilityLabel={`Record ${name}`}
           onPress={onRecord}
         />
         <Button

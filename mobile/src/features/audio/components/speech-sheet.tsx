@@ -30,7 +30,7 @@ type Props = {
 
 export function SpeechSheet({ purpose, initialText, onClose }: Props): ReactNode {
   const { name, exampleText } = PURPOSE_DETAILS[purpose];
-  const { isPlaying, togglePreview } = usePreview();
+  const { isPlaying, togglePreview, stopPreview } = usePreview();
   const saveAction = useSaveClip(purpose, () => onClose(null));
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -64,8 +64,11 @@ export function SpeechSheet({ purpose, initialText, onClose }: Props): ReactNode
         </AppText>
       </Row>
       <FieldRow>
-        <PreviewButton isPlaying={isPlaying} onPress={() => submitText(togglePreview)} />
-        <Button label="Save text" onPress={() => submitText(saveAction.run)} />
+        <PreviewButton
+          isPlaying={isPlaying}
+          onPress={isPlaying ? stopPreview : () => submitText(togglePreview)}
+        />
+        <Button label="Save" onPress={() => submitText(saveAction.run)} />
       </FieldRow>
     </Sheet>
   );

@@ -4,7 +4,11 @@ import type { ClipContent } from '@/domain/audio-clip';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-dependencies';
 
-type Preview = { isPlaying: boolean; togglePreview: (content: ClipContent) => void };
+type Preview = {
+  isPlaying: boolean;
+  togglePreview: (content: ClipContent) => void;
+  stopPreview: () => void;
+};
 
 /** Plays or stops a preview, and stops it on unmount. */
 export function usePreview(): Preview {
@@ -21,5 +25,9 @@ export function usePreview(): Preview {
     else void playAction.run(content);
   }
 
-  return { isPlaying: playAction.isRunning, togglePreview };
+  return {
+    isPlaying: playAction.isRunning,
+    togglePreview,
+    stopPreview: () => player.stopPreview(),
+  };
 }
