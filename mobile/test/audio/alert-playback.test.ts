@@ -2,6 +2,7 @@ import { buildSpeechContent } from '@/domain/audio-clip';
 import { ALERT_START_TIMEOUT_MS } from '@/services/audio/clip-player';
 
 import { saveRecording, startRecording } from './recording-helpers';
+import { buildSpotDraft } from '../support/builders';
 import { flushPromises, launchWithSession } from '../support/test-device';
 import { parseTime } from '../support/time';
 
@@ -77,6 +78,20 @@ it('uses the notification sound and aborts a clip that does not start in time', 
 
   expectOnlyNotificationSound();
   expect(playFile.mock.lastCall[1].signal.aborted).toBe(true);
+});
+
+it('plays the park prompt when parking is detected', async () => {
+  await app.services.sessions.endSession(app.session.id);
+  await app.services.spots.createSpot(buildSpotDraft({ wifiSsid: 'B2' }));
+  await audio.saveClip('park_prompt', buildSpeechContent('Parked?'));
+  device.clock.setNow(parseTime('12:00'));
+  device.state.setState({ wifi: { status: 'connected', ssid: 'B2' } });
+  await flushPromises();
+
+  device.clock.setNow(parseTime('12:03'));
+
+  await flushPromises();
+  expect(device.audio.player.currentSource).toBe('Parked?');
 });
 
 it('releases the microphone for the notification sound', async () => {

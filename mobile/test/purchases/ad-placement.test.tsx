@@ -3,21 +3,28 @@ import { screen } from '@testing-library/react-native';
 
 import { HouseAdSlot } from '@/adapters/ads/house-ad-slot';
 
+import { buildSpotDraft } from '../support/builders';
 import { storeEndedSession } from '../support/history';
 import { advanceTo, pressControls, renderApp, runAndSettle } from '../support/render-app';
 import { startTestSession } from '../support/test-device';
+import { createDeviceWithTip } from '../tips/support';
 
 const AD_TITLE = 'Fivetill without ads';
-const AD_TABS = ['History'];
+const AD_TABS = ['History', 'Tips'];
 
 function renderWithAds(settings = {}) {
   return renderApp({
+    device: createDeviceWithTip(),
     ui: { ...createFakeUi(), AdSlot: HouseAdSlot },
     async prepare(services, device) {
       await storeEndedSession(device, { arrival: '08:00' });
       await services.settings.updateSettings({ communityOptIn: true, ...settings });
     },
   });
+}
+
+function expectNoAdRendered() {
+  expect(screen.queryByText(AD_TITLE, { includeHiddenElements: true })).toBeNull();
 }
 
 it.each(AD_TABS)('shows an ad on %s', async (tab) => {
@@ -33,7 +40,7 @@ it.each(AD_TABS)('shows a buyer no ad on %s', async (tab) => {
 
   await pressControls(tab);
 
-  expect(screen.queryByText(AD_TITLE)).toBeNull();
+  expectNoAdRendered();
 });
 
 it.each(['Home', 'Start parking here', 'Spots', 'Settings'])(
@@ -43,7 +50,7 @@ it.each(['Home', 'Start parking here', 'Spots', 'Settings'])(
 
     await pressControls(label);
 
-    expect(screen.queryByText(AD_TITLE, { includeHiddenElements: true })).toBeNull();
+    expectNoAdRendered();
   },
 );
 
@@ -60,7 +67,18 @@ it.each([
   await runAndSettle(() => device.notifications.sendResponse(alert, action));
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  expect(screen.queryByText(AD_TITLE, { includeHiddenElements: true })).toBeNull();
+  expectNoAdRendered();
+});
+
+it('renders no ad with the park prompt', async () => {
+  const { device, services } = await renderWithAds();
+  await runAndSettle(() => services.spots.createSpot(buildSpotDraft({ wifiSsid: 'B2' })));
+  await runAndSettle(() => device.state.setState({ wifi: { status: 'connected', ssid: 'B2' } }));
+
+  await advanceTo(device, '10:03');
+
+  expect(screen.getByText('Did you just park?')).toBeOnTheScreen();
+  expectNoAdRendered();
 });
 
 it('removes the ad and its offer after a purchase from the ad', async () => {
@@ -68,5 +86,5 @@ it('removes the ad and its offer after a purchase from the ad', async () => {
 
   await pressControls('History', AD_TITLE, 'Remove ads');
 
-  expect(screen.queryByText(AD_TITLE, { includeHiddenElements: true })).toBeNull();
+  expectNoAdRendered();
 });
