@@ -10,7 +10,7 @@ import type { Formatter } from './formatter';
 
 export type AlertMessage = { title: string; body: string };
 
-type MessageContext = { session: Session; deliveryAt: number; formatter: Formatter };
+export type MessageContext = { session: Session; deliveryAt: number; formatter: Formatter };
 
 /** Builds the notification text as it should read at `context.deliveryAt`. */
 export function buildAlertMessage(alert: PlannedAlert, context: MessageContext): AlertMessage {

@@ -1,7 +1,7 @@
 import { buildAlertId, isDuplicateAlert, isSessionAlertId } from '@/domain/alert-log';
 import { planAlerts, type PlannedAlert } from '@/domain/alert-plan';
 import type { Session } from '@/domain/session';
-import { buildAlertMessage } from '@/lib/alert-message';
+import { buildAlertMessage, type MessageContext } from '@/lib/alert-message';
 import { Formatter } from '@/lib/formatter';
 import type { Adapters } from '@/ports/adapters';
 import type { Repositories } from '@/repositories/create-repositories';
@@ -48,7 +48,8 @@ export class AlertReconciler {
     ]);
     const formatter = new Formatter(this.adapters.getLocale());
     for (const alert of alerts) {
-      await this.recordFailure(() => this.scheduleAlert(session, alert, formatter));
+      const context = { session, formatter, deliveryAt: Math.max(alert.triggerAt, now) };
+      await this.recordFailure(() => this.scheduleAlert(alert, context));
     }
 
     const nextAlertAt = alerts.find((alert) => alert.triggerAt > now)?.triggerAt ?? null;
@@ -56,14 +57,10 @@ export class AlertReconciler {
       await sessions.saveSession({ ...session, nextAlertAt });
   }
 
-  private async scheduleAlert(
-    session: Session,
-    alert: PlannedAlert,
-    formatter: Formatter,
-  ): Promise<void> {
+  private async scheduleAlert(alert: PlannedAlert, context: MessageContext): Promise<void> {
+    const { session, deliveryAt } = context;
     const id = buildAlertId(session.id, alert);
-    const deliveryAt = Math.max(alert.triggerAt, this.adapters.clock.getNow());
-    const { title, body } = buildAlertMessage(alert, { session, deliveryAt, formatter });
+    const { title, body } = buildAlertMessage(alert, context);
     const content = JSON.stringify([deliveryAt, title, body]);
     if (this.scheduledContent.get(id) === content) return;
 

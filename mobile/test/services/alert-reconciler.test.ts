@@ -124,6 +124,18 @@ describe('duplicates', () => {
     expect(listPendingTimes(device)[0]).toBe('11:58');
   });
 
+  it('does not repeat an alert that the OS delivers during a reconciliation', async () => {
+    const { device, services } = await launchWithSession();
+    jest.spyOn(device.notifications, 'listIds').mockImplementationOnce(async () => {
+      advanceInBackground(device, '10:55:00.020');
+      return [];
+    });
+
+    await services.store.reconcileState();
+
+    expect(listDeliveredTimes(device)).toEqual(['10:55']);
+  });
+
   it('delivers one alert per planned leave time', async () => {
     const { device } = await launchWithSession({ plannedLeaveAt: parseTime('12:10') });
 
