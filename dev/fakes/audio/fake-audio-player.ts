@@ -10,6 +10,7 @@ import { waitForClock } from './wait-for-clock';
 export class FakeAudioPlayer implements AudioPlayer {
   /** `stall` neither starts nor fails, as when Android withholds audio focus. */
   behavior: 'play' | 'fail' | 'stall' = 'play';
+  isVolumeZero = false;
   /** The `fileUri` or text that is playing now. */
   currentSource: string | null = null;
 
@@ -18,6 +19,10 @@ export class FakeAudioPlayer implements AudioPlayer {
     private readonly files: FakeRecordingFiles,
     private readonly systemEvents: Signal<string>,
   ) {}
+
+  isAudible(): boolean {
+    return !this.isVolumeZero;
+  }
 
   async playFile(fileUri: string, request: PlaybackRequest): Promise<void> {
     if (!this.files.hasFile(fileUri)) throw new Error(`No file has fileUri ${fileUri}`);

@@ -18,7 +18,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function showToast(message: string, type: 'success' | 'info' | 'error' = 'success'): void {
-  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 6000 : 3000 });
+  Toast.show({ type, text1: message, visibilityTime: type === 'success' ? 3000 : 6000 });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

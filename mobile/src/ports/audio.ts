@@ -31,8 +31,10 @@ export type AudioRecorder = {
   recordFile(request: RecordingRequest): Promise<RecordedFile>;
 };
 
-/** Each method resolves when the playback has ended or was stopped, and rejects if it fails. */
+/** A playback resolves when it has ended or was stopped, and rejects if it fails. */
 export type AudioPlayer = {
+  /** False while the media volume is zero. On iOS it is current only during a playback. */
+  isAudible(): boolean;
   playFile(fileUri: string, request: PlaybackRequest): Promise<void>;
   speakText(text: string, request: PlaybackRequest): Promise<void>;
 };

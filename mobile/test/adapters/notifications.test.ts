@@ -3,8 +3,10 @@ import { Platform } from 'react-native';
 
 import { createNativeAlertScheduler } from '@/adapters/notifications/native-alert-scheduler';
 import { nativeNotificationEvents } from '@/adapters/notifications/native-notification-events';
+import { showToast } from '@/components/toast';
 import { HOUR_MS } from '@/domain/time';
 
+jest.mock('@/components/toast', () => ({ showToast: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
@@ -31,7 +33,10 @@ async function scheduleAndGetRequest(at: number, data = DATA) {
 }
 
 function buildResponse(actionIdentifier: string) {
-  const notification = { date: 1, request: { identifier: 'alert-1', content: { data: DATA } } };
+  const notification = {
+    date: 1,
+    request: { identifier: 'alert-1', content: { title: 'Title', body: 'Body', data: DATA } },
+  };
   return { actionIdentifier, notification };
 }
 
@@ -137,12 +142,24 @@ describe('the events', () => {
     expect(library.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
   });
 
-  it('show a foreground notification with the handler’s choice of sound', async () => {
+  function deliverWithoutSound() {
     nativeNotificationEvents.setForegroundHandler(async () => ({ shouldPlaySound: false }));
     const [{ handleNotification }] = library.setNotificationHandler.mock.lastCall;
+    return handleNotification(buildResponse('').notification);
+  }
 
-    const behavior = await handleNotification(buildResponse('').notification);
+  it('show a foreground notification with the handler’s choice of sound', async () => {
+    expect(await deliverWithoutSound()).toMatchObject({
+      shouldShowBanner: true,
+      shouldPlaySound: false,
+    });
+  });
 
-    expect(behavior).toMatchObject({ shouldShowBanner: true, shouldPlaySound: false });
+  it('repeat a soundless notification as a toast on Android only', async () => {
+    await deliverWithoutSound();
+
+    expect(showToast.mock.calls).toEqual(
+      Platform.OS === 'android' ? [['Title\nBody', 'info']] : [],
+    );
   });
 });

@@ -59,6 +59,7 @@ it.each([
   ['the app is in the background', () => device.lifecycle.enterBackground()],
   ['the file is missing', (fileUri) => device.audio.files.deleteFile(fileUri)],
   ['the player fails', () => (device.audio.player.behavior = 'fail')],
+  ['the media volume is zero', () => (device.audio.player.isVolumeZero = true)],
   ['the database fails', () => device.state.setState({ isStorageFailing: true })],
 ])('uses the notification sound if %s', async (_name, arrangeCondition) => {
   await arrangeCondition(await saveRecording(app));

@@ -6,6 +6,10 @@ import { createNativeAudioAdapters } from '@/adapters/audio/create-native-audio-
 
 import { flushPromises } from '../support/test-device';
 
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  requireNativeModule: (name) => ({ MediaVolume: { isAudible: () => false } })[name],
+}));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(() => mockNativePlayer),
@@ -28,6 +32,10 @@ let result;
 beforeEach(() => {
   controller = new AbortController();
   request = { signal: controller.signal, onStart: jest.fn() };
+});
+
+it('reads the volume from the MediaVolume module', () => {
+  expect(player.isAudible()).toBe(false);
 });
 
 it('does not play if the request was aborted while the audio session opened', async () => {

@@ -74,7 +74,11 @@ export async function fillField(label: string, text: string) {
 }
 
 export async function setSwitch(label: string, isOn: boolean) {
-  await fireEvent(screen.getByRole('switch', { name: label }), 'valueChange', isOn);
+  // getByRole recognizes only the iOS switch.
+  const control = screen
+    .getAllByLabelText(label)
+    .find(({ props }) => props.accessibilityRole === 'switch');
+  await fireEvent(control, 'valueChange', isOn);
   await runAndSettle(() => undefined);
 }
 

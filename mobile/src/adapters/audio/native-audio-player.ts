@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import { createAudioPlayer, type AudioPlayer as ExpoAudioPlayer } from 'expo-audio';
 import * as Speech from 'expo-speech';
 
@@ -9,7 +10,12 @@ import { waitForEnd } from './wait-for-end';
 
 const STATUS_INTERVAL_MS = 100;
 
+/** Implemented in modules/media-volume. */
+type MediaVolumeModule = { isAudible(): boolean };
+
 export const nativeAudioPlayer: AudioPlayer = {
+  isAudible: () => requireNativeModule<MediaVolumeModule>('MediaVolume').isAudible(),
+
   playFile: (fileUri, request) =>
     runInAudioSession('playback', async () => {
       const source = { uri: resolveFile(fileUri).uri };

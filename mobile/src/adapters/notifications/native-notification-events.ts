@@ -1,5 +1,7 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
+import { showToast } from '@/components/toast';
 import type {
   NotificationAction,
   NotificationData,
@@ -34,6 +36,11 @@ export const nativeNotificationEvents: NotificationEvents = {
     Notifications.setNotificationHandler({
       async handleNotification(notification) {
         const { shouldPlaySound } = await handler(readData(notification));
+        // Android shows no banner for a notification without sound.
+        if (!shouldPlaySound && Platform.OS === 'android') {
+          const { title, body } = notification.request.content;
+          showToast(`${title}\n${body}`, 'info');
+        }
         return {
           shouldPlaySound,
           shouldShowBanner: true,

@@ -32,13 +32,16 @@ export class ClipPlayer {
   }
 
   /**
-   * Plays the result of `findContent` and resolves to whether it started in time. Never rejects.
+   * Plays the result of `findContent` and resolves to whether it is audible in time. Never rejects.
    * It takes the lock even if there is no content, because iOS mutes alert sounds while recording.
    */
   async startAlert(findContent: () => Promise<ClipContent | null>): Promise<boolean> {
     const controller = new AbortController();
     const startResult = new Promise<boolean>((resolve) => {
-      const request: PlaybackRequest = { signal: controller.signal, onStart: () => resolve(true) };
+      const request: PlaybackRequest = {
+        signal: controller.signal,
+        onStart: () => resolve(this.audioPlayer.isAudible()),
+      };
       this.lock
         .runExclusive(controller, async () => {
           const content = await findContent();
@@ -48,9 +51,9 @@ export class ClipPlayer {
         .finally(() => resolve(false));
     });
 
-    const hasStarted = (await resolveWithin(startResult, ALERT_START_TIMEOUT_MS)) ?? false;
-    if (!hasStarted) controller.abort();
-    return hasStarted;
+    const isHeard = (await resolveWithin(startResult, ALERT_START_TIMEOUT_MS)) ?? false;
+    if (!isHeard) controller.abort();
+    return isHeard;
   }
 
   private playContent(content: ClipContent, request: PlaybackRequest): Promise<void> {
