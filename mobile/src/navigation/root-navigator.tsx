@@ -16,6 +16,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { Destination } from '@/services/destination';
 
 import { RootStack } from './routes';
+import { useReturnToHome } from './use-return-to-home';
 
 const Navigation = createStaticNavigation(RootStack);
 
@@ -25,6 +26,7 @@ export function RootNavigator(): ReactNode {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  useReturnToHome(navigationRef);
 
   useEffect(() => {
     if (!isReady) return;

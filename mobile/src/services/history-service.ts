@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 
 import { endSession, isEnded, type EndedSession } from '@/domain/session';
-import { validateSessionTimes } from '@/domain/session-correction';
+import { validateSessionTimes, type SessionTimes } from '@/domain/session-correction';
 import { listRecentMonths, type TimeRange } from '@/domain/time';
 import { formatSessionsCsv } from '@/lib/sessions-csv';
 import type { Adapters } from '@/ports/adapters';
@@ -17,7 +17,9 @@ export type SessionBatch = { sessions: EndedSession[]; nextCursor: HistoryCursor
 
 export type MonthTotals = { month: TimeRange; totals: CurrencyTotal[] };
 
-export type SessionCorrection = Pick<EndedSession, 'arrivalAt' | 'endedAt' | 'paidAmount' | 'note'>;
+export type Expense = Pick<EndedSession, 'paidAmount' | 'note'>;
+
+export type SessionCorrection = SessionTimes & Expense;
 
 /** Reads, edits and exports ended sessions. */
 export class HistoryService {
@@ -61,8 +63,8 @@ export class HistoryService {
     return this.replaceSession(id, (session) => ({ ...session, needsReview: false }));
   }
 
-  saveNote(id: string, note: string | null): Promise<void> {
-    return this.replaceSession(id, (session) => ({ ...session, note }));
+  saveExpense(id: string, expense: Expense): Promise<void> {
+    return this.replaceSession(id, (session) => ({ ...session, ...expense }));
   }
 
   /** Recalculates the estimate. A corrected end time counts as ended by the driver. */

@@ -10,8 +10,9 @@ import {
   pressControls,
   renderApp,
   renderWithSession,
+  runAndSettle,
 } from '../support/render-app';
-import { createTestDevice } from '../support/test-device';
+import { createTestDevice, openAppAt } from '../support/test-device';
 
 async function endSessionAt(time: string, spotOverrides = {}) {
   const app = await renderWithSession(spotOverrides);
@@ -57,10 +58,31 @@ describe('Summary', () => {
     expect(screen.getByText('10:00 – 11:57 · Client visit')).toBeOnTheScreen();
   });
 
+  it('saves the amount paid', async () => {
+    await endSessionAt('11:57');
+    await fillField('Amount paid', '4.50');
+
+    await pressControl('Done');
+
+    expect(screen.getByRole('button', { name: /^Office garage.*\$4\.50$/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['11:58', 'History'],
+    ['12:10', 'Ready to park'],
+  ])('is followed, on reopening the app at %s, by %s', async (time, expectedTitle) => {
+    const { device } = await endSessionAt('11:57');
+    await pressControl('Done');
+
+    await runAndSettle(() => openAppAt(device, time));
+
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
   it('resumes the session', async () => {
     await endSessionAt('11:57');
 
-    await pressControl('Still parked? Resume');
+    await pressControl('Resume');
 
     expect(screen.getByText('Parked since 10:00')).toBeOnTheScreen();
   });

@@ -1,25 +1,17 @@
-import { MAX_NOTE_LENGTH, type EndedSession } from '@/domain/session';
+import type { EndedSession } from '@/domain/session';
 import {
   resolveCorrectedTimes,
   validateSessionTimes,
   type SessionTimesError,
 } from '@/domain/session-correction';
 import { getTimeOfDay, type TimeOfDay } from '@/domain/time';
-import {
-  formatAmountField,
-  parseOptionalAmountField,
-  parseOptionalTextField,
-} from '@/lib/field-parsers';
 import type { FormParser } from '@/lib/form-parser';
 import type { Clock } from '@/ports/clock';
 import type { SessionCorrection } from '@/services/history-service';
 
-export type CorrectionValues = {
-  arrivalTime: TimeOfDay;
-  endTime: TimeOfDay;
-  paidAmount: string;
-  note: string;
-};
+import { formatExpense, parseExpense, type ExpenseValues } from './expense-form';
+
+export type CorrectionValues = ExpenseValues & { arrivalTime: TimeOfDay; endTime: TimeOfDay };
 
 const TIME_MESSAGES: Record<SessionTimesError, string> = {
   end_in_future: 'The time you left must be between your arrival and now.',
@@ -31,8 +23,7 @@ export function formatCorrection(session: EndedSession): CorrectionValues {
   return {
     arrivalTime: getTimeOfDay(session.arrivalAt),
     endTime: getTimeOfDay(session.endedAt),
-    paidAmount: formatAmountField(session.paidAmount, session.currency),
-    note: session.note ?? '',
+    ...formatExpense(session),
   };
 }
 
@@ -45,11 +36,7 @@ export function createCorrectionParser(
     const error = validateSessionTimes(times, clock.getNow());
     return {
       ...readField('endTime', error ? { error: TIME_MESSAGES[error] } : { value: times }),
-      paidAmount: readField(
-        'paidAmount',
-        parseOptionalAmountField(values.paidAmount, session.currency),
-      ),
-      note: readField('note', parseOptionalTextField(values.note, MAX_NOTE_LENGTH)),
+      ...parseExpense(values, readField),
     };
   };
 }

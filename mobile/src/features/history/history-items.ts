@@ -3,6 +3,7 @@ import { isSameDay } from 'date-fns';
 import type { EndedSession } from '@/domain/session';
 
 export type HistoryItem =
+  | { type: 'ad'; key: string }
   | { type: 'day'; key: string; dayAt: number }
   | { type: 'session'; key: string; session: EndedSession; isFirst: boolean; isLast: boolean };
 
@@ -19,4 +20,9 @@ export function groupSessionsByDay(sessions: EndedSession[]): HistoryItem[] {
       ? [{ type: 'day', key: `day:${session.id}`, dayAt: session.arrivalAt }, row]
       : [row];
   });
+}
+
+export function insertAdAfterFirstDay(items: HistoryItem[]): HistoryItem[] {
+  const adIndex = items.findIndex((item) => item.type === 'session' && item.isLast) + 1;
+  return [...items.slice(0, adIndex), { type: 'ad', key: 'ad' }, ...items.slice(adIndex)];
 }

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
-import { Column } from '@/components/flex';
 import { IconButton } from '@/components/icon-button';
 import { ListGroupItem } from '@/components/list-group-item';
 import { QueryContent } from '@/components/query-content';
@@ -18,11 +17,15 @@ import { AdBanner } from '@/features/ads/components/ad-banner';
 import { ExportSheet } from '@/features/history/components/export-sheet';
 import { SessionRow } from '@/features/history/components/session-row';
 import { SpendingCard } from '@/features/history/components/spending-card';
-import { groupSessionsByDay, type HistoryItem } from '@/features/history/history-items';
+import {
+  groupSessionsByDay,
+  insertAdAfterFirstDay,
+  type HistoryItem,
+} from '@/features/history/history-items';
 import { useHistoryPages } from '@/features/history/hooks/use-history-pages';
 import { useMonthTotals } from '@/features/history/hooks/use-month-totals';
 import { useActiveSession } from '@/features/session/hooks/use-active-session';
-import { useFormatter } from '@/hooks/use-app-state';
+import { useFormatter, useSettings } from '@/hooks/use-app-state';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useNow } from '@/hooks/use-now';
 
@@ -33,6 +36,8 @@ export function HistoryPage(): ReactNode {
   const monthsQuery = useMonthTotals(CHART_MONTH_COUNT);
   const exportSheet = useDisclosure();
   const { data: sessions = [], fetchNextPage, isFetchNextPageError } = historyQuery;
+  const { adsRemoved } = useSettings();
+  const items = groupSessionsByDay(sessions);
   const hasSessions = sessions.length > 0;
 
   return (
@@ -49,19 +54,16 @@ export function HistoryPage(): ReactNode {
       {hasSessions ? (
         <FlashList
           {...SCREEN_LIST_PROPS}
-          data={groupSessionsByDay(sessions)}
+          data={adsRemoved ? items : insertAdAfterFirstDay(items)}
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.type}
           renderItem={renderHistoryItem}
           onEndReached={() => fetchNextPage({ cancelRefetch: false })}
           onEndReachedThreshold={1}
           ListHeaderComponent={
-            <Column>
-              <QueryContent query={monthsQuery}>
-                {(months) => <SpendingCard months={months} />}
-              </QueryContent>
-              <AdBanner />
-            </Column>
+            <QueryContent query={monthsQuery}>
+              {(months) => <SpendingCard months={months} />}
+            </QueryContent>
           }
           ListFooterComponent={isFetchNextPageError ? <ErrorState onRetry={fetchNextPage} /> : null}
         />
@@ -76,6 +78,13 @@ export function HistoryPage(): ReactNode {
 }
 
 function renderHistoryItem({ item }: { item: HistoryItem }): ReactElement {
+  if (item.type === 'ad') {
+    return (
+      <View style={styles.ad}>
+        <AdBanner />
+      </View>
+    );
+  }
   if (item.type === 'day') return <DayHeading dayAt={item.dayAt} />;
   return (
     <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
@@ -116,5 +125,6 @@ function EmptyHistory(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  ad: { paddingTop: SPACING.sm },
   dayHeading: { paddingVertical: SPACING.sm },
 });

@@ -7,7 +7,6 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { FieldError } from '@/components/field-error';
 import { FieldRow } from '@/components/field-row';
-import { AmountField, FormField } from '@/components/form-field';
 import { SectionHeader } from '@/components/section-header';
 import { StackScreen } from '@/components/stack-screen';
 import { TimeSelect } from '@/components/time-select';
@@ -18,6 +17,7 @@ import {
   EndedSessionLoader,
   type EndedSessionParams,
 } from '@/features/history/components/ended-session-loader';
+import { ExpenseFields } from '@/features/history/components/expense-fields';
 import {
   createCorrectionParser,
   formatCorrection,
@@ -64,16 +64,10 @@ function CorrectionForm({ session }: { session: EndedSession }): ReactNode {
         <TimesCard session={session} />
         <Card>
           <SectionHeader placement="card" title="For your records" />
-          <AmountField
-            name="paidAmount"
-            label="Amount paid"
-            placeholder="Same as the estimate"
-            currency={session.currency}
-          />
+          <ExpenseFields currency={session.currency} />
           <AppText variant="caption" color="textTertiary">
-            Your totals use this amount in place of the estimate.
+            Your totals use the amount paid in place of the estimate.
           </AppText>
-          <FormField name="note" label="Note" placeholder="Optional" multiline />
         </Card>
       </StackScreen>
     </FormProvider>

@@ -1,28 +1,30 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
-import { Column } from '@/components/flex';
-import { FormField } from '@/components/form-field';
+import { Column, Row } from '@/components/flex';
 import type { IconName } from '@/components/icon';
 import { IconBox } from '@/components/icon-box';
 import { StackScreen } from '@/components/stack-screen';
 import type { Tone } from '@/constants/colors';
-import { MAX_NOTE_LENGTH, type EndedSession, type EndReason } from '@/domain/session';
+import type { EndedSession, EndReason } from '@/domain/session';
 import {
   EndedSessionLoader,
   type EndedSessionParams,
 } from '@/features/history/components/ended-session-loader';
+import { ExpenseFields } from '@/features/history/components/expense-fields';
 import { SessionFacts } from '@/features/history/components/session-facts';
 import { SessionTotal } from '@/features/history/components/session-total';
 import { TimeoutNotice } from '@/features/history/components/timeout-notice';
+import { formatExpense, parseExpense } from '@/features/history/expense-form';
 import { useResumeSession } from '@/features/session/hooks/use-resume-session';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-dependencies';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useParsedForm } from '@/hooks/use-parsed-form';
-import { parseOptionalTextField } from '@/lib/field-parsers';
+import type { Expense } from '@/services/history-service';
 
 const END_REASONS: Record<EndReason, { title: string; icon: IconName; tone: Tone }> = {
   user: { title: 'Session ended', icon: 'checkmark', tone: 'success' },
@@ -44,17 +46,16 @@ function SessionSummary({ session }: { session: EndedSession }): ReactNode {
   const resumeSession = useResumeSession(session);
   const { title, icon, tone } = END_REASONS[session.endReason];
 
-  const form = useParsedForm<{ note: string }, { note: string | null }>(
-    { note: session.note ?? '' },
-    (values, readField) => ({
-      note: readField('note', parseOptionalTextField(values.note, MAX_NOTE_LENGTH)),
-    }),
-  );
+  const form = useParsedForm(formatExpense(session), parseExpense);
   const { releaseGuard } = useDiscardGuard(useFormState({ control: form.control }).isDirty);
 
-  // The correction page, opened from here, can change the stored note.
+  // The correction page, opened from here, can change the stored values.
   const { reset } = form;
-  useEffect(() => reset({ note: session.note ?? '' }), [reset, session.note]);
+  const { currency, paidAmount, note } = session;
+  useEffect(
+    () => reset(formatExpense({ currency, paidAmount, note })),
+    [currency, note, paidAmount, reset],
+  );
 
   const reviewAction = useAction(() => history.markReviewed(session.id));
   const markReviewed = useEffectEvent(reviewAction.run);
@@ -62,16 +63,14 @@ function SessionSummary({ session }: { session: EndedSession }): ReactNode {
     if (session.needsReview) void markReviewed();
   }, [session.needsReview]);
 
-  const exitAction = useAction(
-    async (note: string | null, exitPage: () => Promise<void> | void) => {
-      if (note !== session.note) await history.saveNote(session.id, note);
-      releaseGuard();
-      await exitPage();
-    },
-  );
+  const exitAction = useAction(async (expense: Expense, exitPage: () => Promise<void> | void) => {
+    await history.saveExpense(session.id, expense);
+    releaseGuard();
+    await exitPage();
+  });
 
-  function saveNoteAndExit(exitPage: () => Promise<void> | void): Promise<unknown> {
-    return form.handleSubmit(({ note }) => exitAction.run(note, exitPage))();
+  function saveAndExit(exitPage: () => Promise<void> | void): Promise<unknown> {
+    return form.handleSubmit((expense) => exitAction.run(expense, exitPage))();
   }
 
   const openHistory = (): void => navigation.navigate('Tabs', { screen: 'History' }, { pop: true });
@@ -81,7 +80,19 @@ function SessionSummary({ session }: { session: EndedSession }): ReactNode {
       <StackScreen
         title={title}
         exit="close"
-        footer={<Button label="Done" onPress={() => saveNoteAndExit(openHistory)} />}
+        footer={
+          <Row align="stretch">
+            {resumeSession && (
+              <Button
+                label="Resume"
+                variant="secondary"
+                onPress={() => saveAndExit(resumeSession)}
+                style={styles.resume}
+              />
+            )}
+            <Button label="Done" onPress={() => saveAndExit(openHistory)} style={styles.done} />
+          </Row>
+        }
       >
         <Column align="center">
           <IconBox icon={icon} tone={tone} size="large" />
@@ -89,17 +100,13 @@ function SessionSummary({ session }: { session: EndedSession }): ReactNode {
         <SessionTotal session={session} />
         <TimeoutNotice session={session} />
         <SessionFacts session={session} />
-        <FormField name="note" label="Note" placeholder="Optional" multiline />
-        {resumeSession && (
-          <Button
-            label="Still parked? Resume"
-            icon="play"
-            variant="accent"
-            size="compact"
-            onPress={() => saveNoteAndExit(resumeSession)}
-          />
-        )}
+        <ExpenseFields currency={currency} />
       </StackScreen>
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  resume: { flexGrow: 1 },
+  done: { flexGrow: 6 },
+});
