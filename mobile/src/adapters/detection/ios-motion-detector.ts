@@ -57,7 +57,7 @@ export class IosMotionDetector implements MotionDetector {
     if (activity === 'driving') this.lastDrivingAt = fix.at;
     this.restartFixTimer(fix);
 
-    const { lat, lng } = previousFix ?? fix;
+    const { lat, lng } = previousFix && fix.at - previousFix.at <= MAX_STOP_MS ? previousFix : fix;
     const at = activity === 'driving' ? windowStartAt : fix.at;
     await this.reportActivity({ source: 'activity', at, activity, origin: { lat, lng } });
   }

@@ -11,19 +11,24 @@ const BLUETOOTH_CONNECT = 'android.permission.BLUETOOTH_CONNECT';
 /** Implemented in modules/bluetooth-authorization. ble-plx cannot read it without prompting. */
 type BluetoothAuthorizationModule = { getStatus(): PermissionStatus };
 
-const androidPermission: PermissionAdapter = {
+/** Android reveals that it no longer prompts only in the result of a request. */
+let isAndroidPermissionBlocked = false;
+
+export const androidPermission: PermissionAdapter = {
   async getStatus() {
     if (Number(Platform.Version) < 31) return 'granted';
-    return (await PermissionsAndroid.check(BLUETOOTH_CONNECT)) ? 'granted' : 'undetermined';
+    if (await PermissionsAndroid.check(BLUETOOTH_CONNECT)) return 'granted';
+    return isAndroidPermissionBlocked ? 'blocked' : 'undetermined';
   },
 
   async requestPermission() {
     const result = await PermissionsAndroid.request(BLUETOOTH_CONNECT);
+    isAndroidPermissionBlocked = result === 'never_ask_again';
     return result === 'never_ask_again' ? 'blocked' : result;
   },
 };
 
-const iosPermission: PermissionAdapter = {
+export const iosPermission: PermissionAdapter = {
   getStatus: async () =>
     requireNativeModule<BluetoothAuthorizationModule>('BluetoothAuthorization').getStatus(),
 
