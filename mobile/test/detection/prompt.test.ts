@@ -4,12 +4,14 @@ import {
   endSession,
   enterGarage,
   findPrompt,
+  getPositionNorthOfGarage,
   joinWifi,
   launchPhone,
   leaveGarage,
   leaveWifi,
   listDeliveries,
   listSessions,
+  moveTo,
   openApp,
   playSteps,
   PROCESS_MODES,
@@ -34,6 +36,15 @@ describe.each(PROCESS_MODES)('the prompt $name', ({ isRestarting }) => {
     expect(await listSessions(phone)).toMatchObject([
       { state: 'detected', source: 'geofence', spotId: phone.spot.id },
     ]);
+  });
+
+  it('stores where the car stopped away from a saved spot', async () => {
+    const phone = await launchPhone({ isRestarting });
+    const carPosition = getPositionNorthOfGarage(5000);
+
+    await playSteps(phone, ['10:00', moveTo(carPosition), disconnectCar]);
+
+    expect(await listSessions(phone)).toMatchObject([{ state: 'detected', ...carPosition }]);
   });
 
   it.each([

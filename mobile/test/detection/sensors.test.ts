@@ -185,6 +185,28 @@ it('makes no commit and no sensor call for an unrelated change', async () => {
   expect(configureSensor).not.toHaveBeenCalled();
 });
 
+it('reads spots and sessions only through an index while handling signals', async () => {
+  const phone = await launchPhone();
+  const database = await phone.device.openDatabase();
+  phone.device.openDatabase = async () => database;
+  await restartApp(phone);
+  const getAllAsync = jest.spyOn(database, 'getAllAsync');
+
+  await playSteps(
+    phone,
+    ['09:50', startDriving],
+    ['10:00', enterGarage, joinWifi, disconnectCar, startWalking],
+  );
+
+  const plans = await Promise.all(
+    [...getAllAsync.mock.calls].map(([sql, parameters]) =>
+      database.getAllAsync(`EXPLAIN QUERY PLAN ${sql}`, parameters),
+    ),
+  );
+  expect(JSON.stringify(plans)).toContain('SEARCH spots');
+  expect(JSON.stringify(plans)).not.toMatch(/SCAN (spots|sessions)/);
+});
+
 it('reconciles the alerts before a background signal resolves', async () => {
   const phone = await launchPhone();
   phone.device.state.setState({ isSchedulerFailing: true });

@@ -1,3 +1,5 @@
+import type { Coordinates } from '@fivetill/contract';
+
 import type { DetectionSource } from '@/domain/session';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
@@ -22,6 +24,8 @@ export type Trigger = {
   key: string | null;
   at: number;
   spotId: string | null;
+  /** Where the car stopped, for the sources that report on the car. */
+  position?: Coordinates | null;
 };
 
 /** The triggers of one detected session, oldest first. */
@@ -36,6 +40,7 @@ export type Candidate = {
 export type Prompt = Omit<Candidate, 'triggers'> & {
   source: DetectionSource;
   spotId: string | null;
+  position: Coordinates | null;
   arrivalAt: number;
   expiresAt: number;
 };
@@ -65,6 +70,7 @@ export function buildPrompt(candidate: Candidate | null): Prompt | null {
     ...fields,
     source: firstTrigger.source,
     spotId: triggers.findLast(({ spotId }) => spotId !== null)?.spotId ?? null,
+    position: triggers.find(({ position }) => position)?.position ?? null,
     arrivalAt: firstTrigger.at,
     expiresAt: candidate.promptAt + PROMPT_LIFETIME_MS,
   };

@@ -77,7 +77,7 @@ function applyBluetoothSignal(
   signal: Located<BluetoothSignal>,
   context: DetectionContext,
 ): DetectionModel {
-  const { source, at, deviceId, isConnected, spot } = signal;
+  const { source, at, deviceId, isConnected, spot, position } = signal;
   if (model.connections[deviceId] === isConnected) return model;
   const updated = { ...model, connections: { ...model.connections, [deviceId]: isConnected } };
 
@@ -89,7 +89,7 @@ function applyBluetoothSignal(
   const disconnected = cancelEndOnDisconnect({ ...updated, lastDisconnectAt: at }, signal);
   const isChosenHere = [context.settings.carDevice?.id, spot?.btDeviceId].includes(deviceId);
   return isChosenHere
-    ? addTrigger(disconnected, { source, key: deviceId, at, spot }, context)
+    ? addTrigger(disconnected, { source, key: deviceId, at, spot, position }, context)
     : disconnected;
 }
 
@@ -111,7 +111,7 @@ function applyDriving(
 
 function applyStop(
   model: DetectionModel,
-  { source, at, activity, spot }: Located<ActivitySignal>,
+  { source, at, activity, spot, position }: Located<ActivitySignal>,
   context: DetectionContext,
 ): DetectionModel {
   const { drive } = model;
@@ -123,6 +123,6 @@ function applyStop(
   if (activity === 'still') return { ...stopped, drive: { ...drive, stoppedAt } };
   const walking = { ...stopped, drive: null };
   return isSustained(drive, at)
-    ? addTrigger(walking, { source, key: null, at: stoppedAt, spot }, context)
+    ? addTrigger(walking, { source, key: null, at: stoppedAt, spot, position }, context)
     : walking;
 }

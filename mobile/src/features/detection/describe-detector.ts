@@ -17,10 +17,15 @@ const PERMISSION_NAMES: Partial<Record<PermissionKind, string>> = {
 };
 
 /** One line for Settings: what the detector does, or what a tap will fix. */
-export function summarizeDetector(source: DetectionSource, condition: DetectorCondition): string {
+export function summarizeDetector(
+  source: DetectionSource,
+  condition: DetectorCondition,
+  hasCar: boolean,
+): string {
   const [missingKind] = condition.missingPermissions;
   if (missingKind) return `Tap to allow ${PERMISSION_NAMES[missingKind] ?? missingKind}`;
-  return condition.isLimited ? 'Couldn’t start. Tap to retry' : SUMMARIES[source];
+  if (condition.isLimited) return 'Couldn’t start. Tap to try again';
+  return source === 'bluetooth' && !hasCar ? 'Choose “My car” below' : SUMMARIES[source];
 }
 
 export function describeCapability(source: DetectionSource, platform: 'ios' | 'android'): string {

@@ -79,7 +79,7 @@ export class EffectRunner {
     const spot = await this.findSpot(prompt);
     const terms = spot ?? { ...UNKNOWN_TERMS, currency: (await settings.getSettings()).currency };
     const session = createSession(sessionId, { terms, spot, source, arrivalAt }, promptAt);
-    await sessions.saveSession({ ...session, state: 'detected' });
+    await sessions.saveSession({ ...session, ...prompt.position, state: 'detected' });
 
     const data = { kind: 'park_prompt', sessionId } as const;
     const id = buildNotificationId(data);

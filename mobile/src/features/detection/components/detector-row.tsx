@@ -15,7 +15,7 @@ import { PERMISSION_FAILED_MESSAGE } from '@/hooks/use-request-permission';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 
 export function DetectorRow({ source }: { source: DetectionSource }): ReactNode {
-  const { detectors } = useSettings();
+  const { detectors, carDevice } = useSettings();
   const { detection, permissions } = useServices();
   const updateSettings = useUpdateSettings();
   const getCondition = useDetectorCondition();
@@ -38,7 +38,7 @@ export function DetectorRow({ source }: { source: DetectionSource }): ReactNode 
     <ListRow
       leading={<IconBox icon={icon} tone={condition.isLimited ? 'warning' : 'accent'} />}
       title={label}
-      subtitle={summarizeDetector(source, condition)}
+      subtitle={summarizeDetector(source, condition, carDevice !== null)}
       badge={condition.isLimited && <Badge label="Limited" tone="warning" />}
       trailing={<Toggle label={label} isOn={condition.isOn} onChange={switchDetector} />}
       onPress={condition.isLimited ? () => switchDetector(true) : undefined}

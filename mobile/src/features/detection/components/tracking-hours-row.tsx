@@ -61,11 +61,16 @@ function TrackingHoursSheet({ onClose }: { onClose: () => void }): ReactNode {
             onChange={(time) => updateSettings({ trackFrom: time })}
           />
           <TimeSelect
-            label={trackTo <= trackFrom ? 'Until, the next day' : 'Until'}
+            label="Until"
             time={trackTo}
             onChange={(time) => updateSettings({ trackTo: time })}
           />
         </FieldRow>
+      )}
+      {trackTo < trackFrom && (
+        <AppText variant="caption" color="textTertiary">
+          Runs overnight, into the next day.
+        </AppText>
       )}
     </Sheet>
   );
