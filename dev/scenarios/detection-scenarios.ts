@@ -47,13 +47,14 @@ function setDeviceList(name: keyof typeof DEVICE_LISTS): ScenarioAction {
 const PARKED = [startAtSpot(), setTime('11:57')];
 const OPEN_SETTINGS = ['Settings', { scrollTo: 'Detect parking' }];
 const OPEN_PICKER = ['Settings', 'My car'];
+const SHOW_PROMPT = { scrollTo: 'Did you just park?' };
 const SHOW_SESSION_NOTICE = { scrollTo: 'Parked for' };
 
 const LAYOUT_SCREENS: Scenario[] = [
   {
     name: 'prompt',
     setup: [addSpot({ name: 'Internationales Congress Centrum Parkway' })],
-    steps: [arriveBy('wifi')],
+    steps: [arriveBy('wifi'), SHOW_PROMPT],
   },
   { name: 'home-paused', setup: [pauseChecks] },
   {
@@ -69,9 +70,13 @@ export const DETECTION_SCENARIOS: Scenario[] = [
   ...DETECTION_SOURCES.map((source) => ({
     name: `detection-prompt-${source}`,
     setup: [addSpot(), chooseCar],
-    steps: [arriveBy(source)],
+    steps: [arriveBy(source), SHOW_PROMPT],
   })),
-  { name: 'detection-prompt-unknown-spot', setup: [chooseCar], steps: [arriveBy('bluetooth')] },
+  {
+    name: 'detection-prompt-unknown-spot',
+    setup: [chooseCar],
+    steps: [arriveBy('bluetooth'), SHOW_PROMPT],
+  },
   {
     name: 'detection-prompt-confirmed',
     setup: [addSpot()],
@@ -89,7 +94,11 @@ export const DETECTION_SCENARIOS: Scenario[] = [
   },
   { name: 'detection-home-paused', setup: [addSpot(), pauseChecks] },
   { name: 'detection-home-outside-hours', setup: [addSpot(), trackOvernight] },
-  { name: 'detection-home-auto-ended', setup: PARKED, steps: [driveAway] },
+  {
+    name: 'detection-home-auto-ended',
+    setup: PARKED,
+    steps: [driveAway, { scrollTo: 'Ready to park' }],
+  },
   { name: 'detection-summary-drive-away', setup: PARKED, steps: [driveAway, 'See summary'] },
   {
     name: 'detection-session-driving',
