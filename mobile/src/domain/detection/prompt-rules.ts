@@ -76,10 +76,11 @@ export function reconcilePrompt(
   at: number,
   context: DetectionContext,
 ): DetectionModel {
-  if (model.session?.state === 'active' || hasDrivenSincePrompt(model, at)) {
-    return { ...model, candidate: null, lastPromptAt: null, declinedSpot: null };
+  const current = expireSuppressions(recordAbsence(reconcileCandidate(model, context), at), at);
+  if (current.session?.state === 'active' || hasDrivenSincePrompt(current, at)) {
+    return { ...current, candidate: null, lastPromptAt: null, declinedSpot: null };
   }
-  return expireSuppressions(recordAbsence(reconcileCandidate(model, context), at), at);
+  return current;
 }
 
 function mergeTrigger(
