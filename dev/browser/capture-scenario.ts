@@ -34,6 +34,7 @@ export async function captureScenario(
       });
   }
 
+  await waitForRender(page, scenario);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await waitForRender(page, scenario);

@@ -4,8 +4,13 @@ import type { DeviceStore } from './device-state';
 
 export class FakeLifecycle implements AppLifecycle {
   private foregroundHandler: (() => Promise<void>) | null = null;
+  private backgroundHandler: (() => Promise<void>) | null = null;
 
-  constructor(private readonly state: DeviceStore) {}
+  constructor(private readonly state: DeviceStore) {
+    state.subscribe(({ isInForeground }, previous) => {
+      if (previous.isInForeground && !isInForeground) void this.backgroundHandler?.();
+    });
+  }
 
   isInForeground(): boolean {
     return this.state.getState().isInForeground;
@@ -13,6 +18,10 @@ export class FakeLifecycle implements AppLifecycle {
 
   setForegroundHandler(handler: () => Promise<void>): void {
     this.foregroundHandler = handler;
+  }
+
+  setBackgroundHandler(handler: () => Promise<void>): void {
+    this.backgroundHandler = handler;
   }
 
   enterBackground(): void {

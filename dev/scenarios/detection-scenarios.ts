@@ -47,14 +47,13 @@ function setDeviceList(name: keyof typeof DEVICE_LISTS): ScenarioAction {
 const PARKED = [startAtSpot(), setTime('11:57')];
 const OPEN_SETTINGS = ['Settings', { scrollTo: 'Detect parking' }];
 const OPEN_PICKER = ['Settings', 'My car'];
-const SHOW_PROMPT = { scrollTo: 'Did you just park?' };
 const SHOW_SESSION_NOTICE = { scrollTo: 'Parked for' };
 
 const LAYOUT_SCREENS: Scenario[] = [
   {
     name: 'prompt',
     setup: [addSpot({ name: 'Internationales Congress Centrum Parkway' })],
-    steps: [arriveBy('wifi'), SHOW_PROMPT],
+    steps: [arriveBy('wifi')],
   },
   { name: 'home-paused', setup: [pauseChecks] },
   {
@@ -70,12 +69,12 @@ export const DETECTION_SCENARIOS: Scenario[] = [
   ...DETECTION_SOURCES.map((source) => ({
     name: `detection-prompt-${source}`,
     setup: [addSpot(), chooseCar],
-    steps: [arriveBy(source), SHOW_PROMPT],
+    steps: [arriveBy(source)],
   })),
   {
     name: 'detection-prompt-unknown-spot',
     setup: [chooseCar],
-    steps: [arriveBy('bluetooth'), SHOW_PROMPT],
+    steps: [arriveBy('bluetooth')],
   },
   {
     name: 'detection-prompt-confirmed',

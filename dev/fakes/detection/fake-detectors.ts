@@ -13,17 +13,9 @@ export type FakeDetectors = Detectors & {
 };
 
 export function createFakeDetectors(state: DeviceStore, clock: Clock): FakeDetectors {
-  let backgroundHandler: (() => Promise<void>) | null = null;
-  state.subscribe(({ isInForeground }, previous) => {
-    if (previous.isInForeground && !isInForeground) void backgroundHandler?.();
-  });
-
   return {
     geofence: new FakeGeofenceDetector(state, clock),
     bluetooth: new FakeBluetoothDetector(clock),
     motion: new FakeMotionDetector(clock),
-    setBackgroundHandler(handler) {
-      backgroundHandler = handler;
-    },
   };
 }

@@ -10,4 +10,10 @@ export const nativeLifecycle: AppLifecycle = {
       if (state === 'active') void handler();
     });
   },
+
+  setBackgroundHandler(handler) {
+    AppState.addEventListener('change', (state) => {
+      if (state === 'background') void handler();
+    });
+  },
 };

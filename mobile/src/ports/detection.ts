@@ -36,6 +36,4 @@ export type Detectors = {
   geofence: GeofenceDetector;
   bluetooth: BluetoothDetector;
   motion: MotionDetector;
-  /** Calls `handler` as the app leaves the screen, after which only a signal runs code. */
-  setBackgroundHandler(handler: () => Promise<void>): void;
 };

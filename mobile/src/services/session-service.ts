@@ -2,6 +2,7 @@ import { assertValidTerms, type ParkingTerms } from '@/domain/parking-terms';
 import {
   createSession,
   endSession,
+  getCarPosition,
   getTimeoutAt,
   isEnded,
   resumeSession,
@@ -9,10 +10,14 @@ import {
   type Session,
   type SessionDraft,
 } from '@/domain/session';
+import { MINUTE_MS } from '@/domain/time';
 import type { Adapters } from '@/ports/adapters';
 import type { Repositories } from '@/repositories/create-repositories';
 
 import type { Store } from './store';
+
+/** Later after the arrival, the phone's position no longer says where the car is. */
+const MAX_POSITION_DELAY_MS = 4 * MINUTE_MS;
 
 export type ActiveSessionChanges = Partial<
   Pick<
@@ -57,7 +62,12 @@ export class SessionService {
       const activeSession = await sessions.findActive();
       if (activeSession) return activeSession;
 
-      const newSession = createSession(id, draft, this.adapters.clock.getNow());
+      const detectedSession = await sessions.findById(id);
+      const newSession = {
+        ...createSession(id, draft, this.adapters.clock.getNow()),
+        // Detection recorded where the car stopped; the driver may have walked away since.
+        ...(detectedSession && !draft.spot && getCarPosition(detectedSession)),
+      };
       assertValidTerms(newSession);
       this.assertValidArrival(newSession.arrivalAt);
       await sessions.saveSession(newSession);
@@ -65,7 +75,8 @@ export class SessionService {
       await this.recordUsage(newSession);
       return newSession;
     });
-    if (session.lat === null) void this.attachPosition(session.id);
+    const hasJustArrived = session.confirmedAt - session.arrivalAt <= MAX_POSITION_DELAY_MS;
+    if (session.lat === null && hasJustArrived) void this.attachPosition(session.id);
     return session;
   }
 

@@ -32,10 +32,10 @@ async function scheduleAndGetRequest(at: number, data = DATA) {
   return library.scheduleNotificationAsync.mock.lastCall[0];
 }
 
-function buildResponse(actionIdentifier: string) {
+function buildResponse(actionIdentifier: string, data = DATA) {
   const notification = {
     date: 1,
-    request: { identifier: 'alert-1', content: { title: 'Title', body: 'Body', data: DATA } },
+    request: { identifier: 'alert-1', content: { title: 'Title', body: 'Body', data } },
   };
   return { actionIdentifier, notification };
 }
@@ -142,10 +142,10 @@ describe('the events', () => {
     expect(library.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
   });
 
-  function deliverWithoutSound() {
+  function deliverWithoutSound(data = DATA) {
     nativeNotificationEvents.setForegroundHandler(async () => ({ shouldPlaySound: false }));
     const [{ handleNotification }] = library.setNotificationHandler.mock.lastCall;
-    return handleNotification(buildResponse('').notification);
+    return handleNotification(buildResponse('', data).notification);
   }
 
   it('show a foreground notification with the handler’s choice of sound', async () => {
@@ -153,6 +153,12 @@ describe('the events', () => {
       shouldShowBanner: true,
       shouldPlaySound: false,
     });
+  });
+
+  it('show no banner for a prompt in the foreground', async () => {
+    const behavior = await deliverWithoutSound({ ...DATA, kind: 'park_prompt' });
+
+    expect(behavior.shouldShowBanner).toBe(false);
   });
 
   it('repeat a soundless notification as a toast on Android only', async () => {

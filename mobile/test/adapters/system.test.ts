@@ -88,14 +88,21 @@ it.each([
   expect(await nativeDialogs.requestConfirmation(request)).toBe(expectedResult);
 });
 
-it('calls the foreground handler for the active state only', () => {
+it.each([
+  ['setForegroundHandler', 'active'],
+  ['setBackgroundHandler', 'background'],
+])('calls the handler of %s for the %s state only', (method, expectedState) => {
   const handler = jest.fn();
-  nativeLifecycle.setForegroundHandler(handler);
+  nativeLifecycle[method](handler);
   const [, emitState] = AppState.addEventListener.mock.lastCall;
 
-  ['inactive', 'background', 'active'].forEach(emitState);
+  const handledStates = ['inactive', 'background', 'active'].filter((state) => {
+    handler.mockClear();
+    emitState(state);
+    return handler.mock.calls.length > 0;
+  });
 
-  expect(handler).toHaveBeenCalledTimes(1);
+  expect(handledStates).toEqual([expectedState]);
 });
 
 it.each([

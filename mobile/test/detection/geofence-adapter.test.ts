@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { createNativeDetectors } from '@/adapters/detection/create-native-detectors';
 import { geofenceDetector } from '@/adapters/detection/geofence-detector';
@@ -25,16 +25,6 @@ it('defines the tasks of this platform synchronously when the service connects',
       ? ['spot-geofences', 'motion-fixes']
       : ['spot-geofences', 'bluetooth-connections', 'activity-transitions'],
   );
-});
-
-it('calls the background handler only for the background state', () => {
-  const handler = jest.fn();
-  createNativeDetectors().setBackgroundHandler(handler);
-  const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall!;
-
-  for (const state of ['active', 'inactive', 'background'] as const) listener(state);
-
-  expect(handler).toHaveBeenCalledTimes(1);
 });
 
 it('registers each geofence under its spot ID', async () => {

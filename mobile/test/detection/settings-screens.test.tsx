@@ -5,6 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { buildSpotDraft } from '../support/builders';
 import {
   advanceTo,
+  isSwitchOn,
   pickTime,
   pressControl,
   pressControls,
@@ -35,7 +36,7 @@ describe('detector rows', () => {
     await renderSettings({ device });
 
     expect(screen.getByText('Limited')).toBeOnTheScreen();
-    expect(screen.getByRole('switch', { name: 'Car Bluetooth' })).not.toBeChecked();
+    expect(isSwitchOn('Car Bluetooth')).toBe(false);
   });
 
   it('request each missing permission on a tap', async () => {
@@ -44,7 +45,7 @@ describe('detector rows', () => {
 
     await pressControl('Saved spot');
 
-    expect(screen.getByRole('switch', { name: 'Saved spot' })).toBeChecked();
+    expect(isSwitchOn('Saved spot')).toBe(true);
   });
 
   it('retry a detector that failed to start on a tap', async () => {

@@ -1,6 +1,8 @@
 import { GARAGE_POSITION } from '@fivetill/dev/fakes/device-state';
 
-import { buildHourlyTariff, buildTerms } from '../support/builders';
+import { createRepositories } from '@/repositories/create-repositories';
+
+import { buildHourlyTariff, buildSession, buildTerms } from '../support/builders';
 import {
   advanceInBackground,
   launchServices,
@@ -34,6 +36,23 @@ describe('startSession', () => {
     const { services } = await launchWithSession();
 
     expect(await services.sessions.findActiveSession()).toMatchObject(GARAGE_POSITION);
+  });
+
+  it('stores no position for a back-dated arrival', async () => {
+    const { services } = await launchWithSession({ arrivalAt: parseTime('09:30') });
+
+    expect((await services.sessions.findActiveSession()).lat).toBeNull();
+  });
+
+  it('keeps the position of the detected session that it confirms', async () => {
+    const { device, services } = await launchServices();
+    const detectedSession = buildSession({ state: 'detected', lat: 48.858, lng: 2.294 });
+    await createRepositories(device).sessions.saveSession(detectedSession);
+    const draft = { terms: buildTerms(), arrivalAt: detectedSession.arrivalAt };
+
+    const session = await services.sessions.startSession(draft, detectedSession.id);
+
+    expect(session).toMatchObject({ lat: 48.858, lng: 2.294 });
   });
 
   it('remembers only the hourly and first-hour rates', async () => {

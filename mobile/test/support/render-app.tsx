@@ -2,6 +2,7 @@ import type { FakeDevice } from '@fivetill/dev/fakes/fake-device';
 import { FakeDialogHost } from '@fivetill/dev/fakes/ui/fake-dialogs';
 import { createFakeUi } from '@fivetill/dev/fakes/ui/fake-ui';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import type { SpotDraft } from '@/domain/spot';
 import { createServices, type Services } from '@/services/create-services';
@@ -73,12 +74,18 @@ export async function fillField(label: string, text: string) {
   await runAndSettle(() => undefined);
 }
 
+/** getByRole recognizes only the iOS switch. */
+function getSwitch(label: string) {
+  return screen.getAllByLabelText(label).find(({ props }) => props.accessibilityRole === 'switch');
+}
+
+export function isSwitchOn(label: string): boolean {
+  const { props } = getSwitch(label);
+  return Platform.OS === 'android' ? props.on : props.value;
+}
+
 export async function setSwitch(label: string, isOn: boolean) {
-  // getByRole recognizes only the iOS switch.
-  const control = screen
-    .getAllByLabelText(label)
-    .find(({ props }) => props.accessibilityRole === 'switch');
-  await fireEvent(control, 'valueChange', isOn);
+  await fireEvent(getSwitch(label), 'valueChange', isOn);
   await runAndSettle(() => undefined);
 }
 

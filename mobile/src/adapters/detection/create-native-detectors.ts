@@ -1,4 +1,4 @@
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { Detectors } from '@/ports/detection';
 
@@ -13,11 +13,5 @@ export function createNativeDetectors(): Detectors {
     geofence: geofenceDetector,
     bluetooth: isIos ? new IosBluetoothDetector() : androidBluetoothDetector,
     motion: isIos ? new IosMotionDetector() : androidMotionDetector,
-
-    setBackgroundHandler(handler) {
-      AppState.addEventListener('change', (state) => {
-        if (state === 'background') void handler();
-      });
-    },
   };
 }

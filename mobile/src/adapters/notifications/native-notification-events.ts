@@ -35,15 +35,18 @@ export const nativeNotificationEvents: NotificationEvents = {
   setForegroundHandler(handler) {
     Notifications.setNotificationHandler({
       async handleNotification(notification) {
-        const { shouldPlaySound } = await handler(readData(notification));
+        const data = readData(notification);
+        const { shouldPlaySound } = await handler(data);
+        // In the foreground, a sheet shows the prompt.
+        const shouldShowBanner = data.kind !== 'park_prompt';
         // Android shows no banner for a notification without sound.
-        if (!shouldPlaySound && Platform.OS === 'android') {
+        if (shouldShowBanner && !shouldPlaySound && Platform.OS === 'android') {
           const { title, body } = notification.request.content;
           showToast(`${title}\n${body}`, 'info');
         }
         return {
           shouldPlaySound,
-          shouldShowBanner: true,
+          shouldShowBanner,
           shouldShowList: true,
           shouldSetBadge: false,
         };

@@ -50,11 +50,11 @@ export class DetectionService {
   }
 
   connectToDevice(): void {
-    const { detectors, network } = this.adapters;
+    const { detectors, lifecycle, network } = this.adapters;
     for (const detector of [detectors.geofence, detectors.bluetooth, detectors.motion]) {
       detector.setSignalHandler((signal) => this.logFailure(this.handleSignal(signal)));
     }
-    detectors.setBackgroundHandler(() => this.logFailure(this.handleBackground()));
+    lifecycle.setBackgroundHandler(() => this.logFailure(this.handleBackground()));
     network.subscribeToState(({ wifi }) => this.logFailure(this.handleWifiChange(wifi)));
     this.detectionStore.subscribeToOtherChanges(() => this.logFailure(this.handleStoreChange()));
   }
