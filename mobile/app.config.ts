@@ -65,6 +65,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     entitlements: {
       'com.apple.developer.usernotifications.time-sensitive': true,
       'com.apple.developer.networking.wifi-info': true,
@@ -72,6 +73,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     allowBackup: false,
     adaptiveIcon: {
       backgroundColor: BRAND_COLOR,
