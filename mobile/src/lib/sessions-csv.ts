@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { lightFormat } from 'date-fns';
 import Papa from 'papaparse';
 
 import { formatPlainAmount } from '@/domain/money';
@@ -23,10 +23,15 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** papaparse's default pattern misses a formula that contains a line break. */
 const FORMULA_START = /^[=+\-@\t\r]/;
 
-export function formatSessionsCsv(sessions: EndedSession[]): string {
+export type ExportedSession = Pick<
+  EndedSession,
+  'arrivalAt' | 'endedAt' | 'spotName' | 'estimatedCost' | 'paidAmount' | 'currency' | 'note'
+>;
+
+export function formatSessionsCsv(sessions: ExportedSession[]): string {
   const data = sessions.map((session) => [
-    format(session.arrivalAt, DATE_TIME_PATTERN),
-    format(session.endedAt, DATE_TIME_PATTERN),
+    lightFormat(session.arrivalAt, DATE_TIME_PATTERN),
+    lightFormat(session.endedAt, DATE_TIME_PATTERN),
     session.spotName,
     countMinutes(session.arrivalAt, session.endedAt),
     formatPlainAmount(session.estimatedCost, session.currency),

@@ -1,6 +1,7 @@
 import { isEnded, type EndedSession } from '@/domain/session';
 import type { TimeRange } from '@/domain/time';
-import type { Database, SqlValue } from '@/ports/database';
+import type { ExportedSession } from '@/lib/sessions-csv';
+import type { Database } from '@/ports/database';
 
 import { deserializeSession, type SessionRow } from './session-row';
 
@@ -14,19 +15,23 @@ export class HistoryRepository {
   constructor(private readonly database: Database) {}
 
   /** Lists newest first. A null `cursor` starts at the newest session. */
-  listPage(cursor: HistoryCursor | null, limit: number): Promise<EndedSession[]> {
-    return this.selectSessions(
-      '(arrivalAt, id) < (?, ?) ORDER BY arrivalAt DESC, id DESC LIMIT ?',
+  async listPage(cursor: HistoryCursor | null, limit: number): Promise<EndedSession[]> {
+    const rows = await this.database.getAllAsync<SessionRow>(
+      `SELECT * FROM sessions WHERE state = 'ended' AND (arrivalAt, id) < (?, ?)
+       ORDER BY arrivalAt DESC, id DESC LIMIT ?`,
       [cursor?.arrivalAt ?? Number.MAX_SAFE_INTEGER, cursor?.id ?? '', limit],
     );
+    return rows.map(deserializeSession).filter(isEnded);
   }
 
   /** Lists oldest first. */
-  listInRange({ startAt, endAt }: TimeRange): Promise<EndedSession[]> {
-    return this.selectSessions('arrivalAt >= ? AND arrivalAt < ? ORDER BY arrivalAt', [
-      startAt,
-      endAt,
-    ]);
+  listForExport({ startAt, endAt }: TimeRange): Promise<ExportedSession[]> {
+    return this.database.getAllAsync<ExportedSession>(
+      `SELECT arrivalAt, endedAt, spotName, estimatedCost, paidAmount, currency, note
+       FROM sessions WHERE state = 'ended' AND arrivalAt >= ? AND arrivalAt < ?
+       ORDER BY arrivalAt`,
+      [startAt, endAt],
+    );
   }
 
   /** Sums the paid amount where there is one and the estimate otherwise, most used currency first. */
@@ -37,11 +42,5 @@ export class HistoryRepository {
        GROUP BY currency ORDER BY sessionCount DESC, currency`,
       [startAt, endAt],
     );
-  }
-
-  private async selectSessions(clauses: string, parameters: SqlValue[]): Promise<EndedSession[]> {
-    const sql = `SELECT * FROM sessions WHERE state = 'ended' AND ${clauses}`;
-    const rows = await this.database.getAllAsync<SessionRow>(sql, parameters);
-    return rows.map(deserializeSession).filter(isEnded);
   }
 }

@@ -89,7 +89,7 @@ export class HistoryService {
 
   /** Shares the sessions of `month`, or all of them if it is null. */
   async exportSessions(month: TimeRange | null): Promise<void> {
-    const sessions = await this.repositories.history.listInRange(month ?? ALL_TIME);
+    const sessions = await this.repositories.history.listForExport(month ?? ALL_TIME);
     const fileName = `fivetill-parking-${month ? format(month.startAt, 'yyyy-MM') : 'all'}.csv`;
     await this.adapters.fileSharing.shareCsvFile(fileName, formatSessionsCsv(sessions));
   }

@@ -70,7 +70,7 @@ describe.each([
   it('record every stay with its real times', async () => {
     const { history } = createRepositories(phone.device);
 
-    const sessions = await history.listInRange({ startAt: 0, endAt: phone.getNow() });
+    const sessions = (await history.listPage(null, DAY_COUNT + 1)).reverse();
 
     expect(sessions.map(({ id, arrivalAt, endedAt }) => ({ id, arrivalAt, endedAt }))).toEqual(
       driver.stays,

@@ -116,12 +116,15 @@ export class DetectionService {
     await this.detectionStore.deleteState();
   }
 
-  /** Always commits, because a background wake must also reconcile the alerts. */
   private async handleSignal(signal: DetectionSignal): Promise<void> {
     await this.signalMutex.runExclusive(async () => {
       const snapshot = await this.detectionStore.loadSnapshot();
       const event = await this.buildEvent(signal, snapshot);
-      await this.detectionStore.commitEvents([event, ...(await this.readWifiEvents(snapshot))]);
+      const events = [event, ...(await this.readWifiEvents(snapshot))];
+      // Each foreground replays up to 20 geofences, which must not each refresh the screens. A
+      // background wake always commits, because that also reconciles the alerts.
+      if (snapshot.context.isInForeground) await this.detectionStore.commitIfChanged(events);
+      else await this.detectionStore.commitEvents(events);
     });
     await this.sensors.reconcileMotion();
   }
