@@ -4,6 +4,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline field grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 * {
   scrollbar-width: none;
 }

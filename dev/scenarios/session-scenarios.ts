@@ -33,6 +33,7 @@ export const SESSION_SCENARIOS: Scenario[] = [
   { name: 'session-alerts-off', setup: [...PARKED, setPermission('notifications', 'blocked')] },
   { name: 'session-alerts-late', setup: [...PARKED, setPermission('exactAlarms', 'denied')] },
   { name: 'session-alerts-failed', setup: [...PARKED, setDevice({ isSchedulerFailing: true })] },
+  { name: 'session-rates', setup: PARKED, steps: ['Rates and limits'] },
   { name: 'session-muted', setup: PARKED, steps: ['Mute fee alerts'] },
   { name: 'session-limit-near', setup: [startAtSpot({ maxStayMin: 90 }), setTime('11:27')] },
   {

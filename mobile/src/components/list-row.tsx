@@ -47,6 +47,7 @@ export function ListRow({
   const isTextLarge = useIsTextLarge();
   const isRadio = isSelected !== undefined;
   const isValueStrong = valueVariant === 'strong';
+  const mainStyle = [styles.main, isTextLarge && styles.wideMain];
   const label = [title, subtitle, value].filter(Boolean).join(', ');
 
   const content = (
@@ -79,14 +80,14 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTextLarge && styles.wrappingRow]}>
       {onPress ? (
         <Touchable
           role={isRadio ? 'radio' : 'button'}
           aria-label={label}
           aria-checked={isSelected}
           onPress={onPress}
-          style={styles.main}
+          style={mainStyle}
         >
           {isRadio && (
             <Icon
@@ -100,7 +101,7 @@ export function ListRow({
           )}
         </Touchable>
       ) : (
-        <View accessible aria-label={label} style={styles.main}>
+        <View accessible aria-label={label} style={mainStyle}>
           {content}
         </View>
       )}
@@ -124,6 +125,9 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: SPACING.sm,
   },
+  // With large text, a trailing button that is wider than a switch moves to its own line.
+  wrappingRow: { flexWrap: 'wrap', paddingBottom: SPACING.sm, rowGap: 0 },
+  wideMain: { minWidth: '75%' },
   // The value moves below the titles when the two do not fit on one line.
   texts: {
     flex: 1,

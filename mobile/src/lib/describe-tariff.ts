@@ -18,7 +18,7 @@ export function describeTariff(
     tariff.kind === 'hourly'
       ? describeHourly(tariff, formatPrice)
       : describeCustom(tariff, formatPrice),
-    tariff.dailyMax !== null && `max ${formatPrice(tariff.dailyMax)}`,
+    tariff.dailyMax !== null && `max\u00A0${formatPrice(tariff.dailyMax)}`,
   ]);
   return text.replace(/^f(?=irst|ree)/, 'F');
 }
@@ -47,5 +47,6 @@ function describeStep(
   formatPrice: FormatPrice,
 ): string {
   if (unitMin === null || price === 0) return formatPrice(price);
-  return `${formatPrice(price)}/${formatMinutes(unitMin).replace(/^1 (h|min)$/, '$1')}`;
+  const unit = formatMinutes(unitMin).replace(/^1 (h|min)$/, '$1');
+  return `${formatPrice(price)}/${unit.replaceAll(' ', '\u00A0')}`;
 }

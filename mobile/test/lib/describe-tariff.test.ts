@@ -13,12 +13,12 @@ import {
 const formatter = new Formatter(createDeviceStore().getState().locale);
 
 it.each([
-  ['$2.00/h · max $18.00', buildHourlyTariff({ dailyMax: 1800 })],
+  ['$2.00/h · max\u00A0$18.00', buildHourlyTariff({ dailyMax: 1800 })],
   ['Free', buildHourlyTariff({ hourlyRate: 0 })],
   ['First hour free, then $2.00/h', buildHourlyTariff({ firstHourRate: 0 })],
   ['$5.00 flat', buildCustomTariff([buildStep(0, null, 500)])],
   [
-    'First 2 h free, then $1.50/30 min',
+    'First 2 h free, then $1.50/30\u00A0min',
     buildCustomTariff([buildStep(0, null, 0), buildStep(120, 30, 150)]),
   ],
   [

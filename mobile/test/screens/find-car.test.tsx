@@ -20,6 +20,16 @@ it('adds a saved bay note to the pending alerts', async () => {
   expect(device.notifications.listPending()[0].body).toMatch(/Your car: B2, row F$/);
 });
 
+it('keeps a typed bay note when the sheet is dismissed', async () => {
+  await renderWithSession();
+  await pressControl('Add level or bay');
+  await fillField('Level or bay', 'Roof');
+
+  await pressControl('Close sheet');
+
+  expect(screen.getByText('Roof')).toBeOnTheScreen();
+});
+
 it('suggests the bay note of the last visit to the spot', async () => {
   const { services } = await renderApp({
     async prepare(earlier) {

@@ -58,6 +58,14 @@ it.each([
   expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
 });
 
+it('says what grace means once it is entered', async () => {
+  await openFormWithRate();
+
+  await fillField('Grace', '15');
+
+  expect(screen.getByText(/^Grace delays every charge.*Free if I leave within/)).toBeOnTheScreen();
+});
+
 it('starts with a planned leave time', async () => {
   const { services } = await openFormWithRate();
 

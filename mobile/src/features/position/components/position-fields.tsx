@@ -3,8 +3,10 @@ import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { ActivityIndicator, View } from 'react-native';
 
+import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { FieldRow } from '@/components/field-row';
+import { Column } from '@/components/flex';
 import { FormField } from '@/components/form-field';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
@@ -78,20 +80,25 @@ export function PositionFields({ circle, children }: Props): ReactNode {
   return (
     <>
       {PinMap ? (
-        <View style={styles.map}>
-          <PinMap
-            position={'output' in parsedPosition ? parsedPosition.output : null}
-            circle={circle}
-            onPositionChange={setPosition}
-          />
-          <View style={styles.mapButton}>
-            {locateAction.isRunning ? (
-              <ActivityIndicator aria-label="Finding your position" />
-            ) : (
-              <IconButton icon="locate" label={LOCATE_LABEL} onPress={locateAction.run} />
-            )}
+        <Column gap="xxs">
+          <View style={styles.map}>
+            <PinMap
+              position={'output' in parsedPosition ? parsedPosition.output : null}
+              circle={circle}
+              onPositionChange={setPosition}
+            />
+            <View style={styles.mapButton}>
+              {locateAction.isRunning ? (
+                <ActivityIndicator aria-label="Finding your position" />
+              ) : (
+                <IconButton icon="locate" label={LOCATE_LABEL} onPress={locateAction.run} />
+              )}
+            </View>
           </View>
-        </View>
+          <AppText variant="caption" color="textTertiary">
+            Tap to place the pin. Hold {circle ? 'the pin or the handle' : 'it'} to drag.
+          </AppText>
+        </Column>
       ) : (
         <>
           <Notice

@@ -14,6 +14,7 @@ import { useUiAdapters } from '@/hooks/use-dependencies';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
 import { CostPreview } from './cost-preview';
+import { GraceFields } from './grace-fields';
 import { PeriodCard } from './period-card';
 import { StepList } from './step-list';
 import { TemplateSheet } from './template-sheet';
@@ -49,6 +50,7 @@ export function CustomRatesFields({ currency }: { currency: string }): ReactNode
         />
         <StepList name="customRates.steps" labelPrefix="Step" currency={currency} />
         <MinutesField name="customRates.freeExitMin" label="Free if I leave within" />
+        <GraceFields />
       </Card>
       {periods.fields.map((period, index) => (
         <PeriodCard

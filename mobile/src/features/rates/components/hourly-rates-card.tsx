@@ -11,6 +11,7 @@ import { STEP_TEMPLATES } from '@/features/rates/rate-templates';
 import type { TermsValues } from '@/features/rates/terms-form';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
+import { GraceFields } from './grace-fields';
 import { TemplateSheet } from './template-sheet';
 
 export function HourlyRatesCard({ currency }: { currency: string }): ReactNode {
@@ -38,6 +39,7 @@ export function HourlyRatesCard({ currency }: { currency: string }): ReactNode {
           placeholder="Same"
         />
       </FieldRow>
+      <GraceFields />
       {templateSheet.isOpen && (
         <TemplateSheet
           title="What does the sign say?"

@@ -30,15 +30,7 @@ export function TermsFields({ children }: Props): ReactNode {
       )}
       {children}
       <Card>
-        <SectionHeader placement="card" title="Grace and limits" />
-        <FieldRow>
-          <MinutesField name="graceMin" label="Grace" />
-          <MinutesField name="minStayMin" label="Usual minimum stay" />
-        </FieldRow>
-        <AppText variant="caption" color="textTertiary">
-          Grace delays every charge. If a short stay is free but a longer one is billed from entry,
-          use “Free if I leave within”{isCustom ? ' above.' : ' under “Not hourly?”.'}
-        </AppText>
+        <SectionHeader placement="card" title="Limits and walk" />
         <FieldRow>
           <AmountField
             name="dailyMax"
@@ -50,7 +42,7 @@ export function TermsFields({ children }: Props): ReactNode {
         </FieldRow>
         <MinutesField name="walkDurationMin" label="Walk back to the car" />
         <AppText variant="caption" color="textTertiary">
-          Alerts come earlier by the length of your walk, and wait until your minimum stay is over.
+          Alerts come earlier by the length of your walk.
         </AppText>
       </Card>
     </>

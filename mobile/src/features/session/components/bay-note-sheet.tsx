@@ -14,13 +14,14 @@ export function BayNoteSheet({ sessionId, initialText, onClose }: Props): ReactN
   const updateSession = useUpdateSession(sessionId, onClose);
   const [text, setText] = useState(initialText);
   const field = parseOptionalTextField(text, MAX_BAY_NOTE_LENGTH);
+  const hasValidChange = text !== initialText && 'value' in field;
 
   function saveNote(): void {
     if ('value' in field) void updateSession({ bayNote: field.value });
   }
 
   return (
-    <Sheet title="Where’s the car?" onClose={onClose}>
+    <Sheet title="Where’s the car?" onClose={hasValidChange ? saveNote : onClose}>
       <TextField
         label="Level or bay"
         placeholder="B2, row F"

@@ -13,8 +13,9 @@ type Props = { session: Session; now: number };
 
 export function SessionMetrics({ session, now }: Props): ReactNode {
   const formatter = useFormatter();
+  const cost = calculateCost(session, now);
   const durationCaption =
-    session.tariff.kind === 'hourly'
+    session.tariff.kind === 'hourly' && cost > 0
       ? `${formatCount(countBilledUnits(session, now), 'hour')} billed`
       : `Since ${formatter.formatTime(session.arrivalAt)}`;
 
@@ -27,7 +28,7 @@ export function SessionMetrics({ session, now }: Props): ReactNode {
       />
       <MetricTile
         label="Estimated cost"
-        value={formatter.formatMoney(calculateCost(session, now), session.currency)}
+        value={formatter.formatMoney(cost, session.currency)}
         caption={describeCostOutlook(session, now, formatter)}
       />
     </Row>

@@ -39,7 +39,7 @@ export function SessionOptions({ session }: { session: Session }): ReactNode {
       <ToggleRow
         leading={<Icon name="notifications-off-outline" />}
         title="Mute fee alerts"
-        subtitle="This session only. A time limit still alerts."
+        subtitle="A time limit still alerts."
         isOn={session.isMuted}
         onChange={(isMuted) => updateSession({ isMuted })}
       />

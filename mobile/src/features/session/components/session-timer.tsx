@@ -24,8 +24,8 @@ export function SessionTimer({ session, now }: Props): ReactNode {
       <ProgressRing
         progress={1}
         tone="success"
-        label={cost === session.tariff.dailyMax ? 'Daily max reached' : 'Nothing to watch'}
-        value={cost === 0 ? 'Free' : formatElapsed(now - session.arrivalAt)}
+        label={cost === session.tariff.dailyMax ? 'Daily max reached' : 'Total cost'}
+        value={formatter.formatCost(cost, session.currency)}
         caption="No more charges"
       />
     );
