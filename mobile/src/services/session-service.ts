@@ -44,8 +44,10 @@ export class SessionService {
     private readonly store: Store,
   ) {}
 
-  findActiveSession(): Promise<Session | null> {
-    return this.repositories.sessions.findActive();
+  /** A session past its 24 hours is not active, even before a wake has stored its end. */
+  async findActiveSession(): Promise<Session | null> {
+    const session = await this.repositories.sessions.findActive();
+    return session && this.adapters.clock.getNow() < getTimeoutAt(session) ? session : null;
   }
 
   findLatestBayNote(spotId: string): Promise<string | null> {

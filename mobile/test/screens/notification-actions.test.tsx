@@ -113,3 +113,12 @@ it.each(['pay', 'end', 'stay_longer'])(
     });
   },
 );
+
+it('ignores Pay from the alert of a session that timed out while the app was suspended', async () => {
+  const { device, services } = await launchWithSession();
+  advanceInBackground(device, '2027-01-07T12:00');
+
+  await device.notifications.sendResponse(device.notifications.delivered[0], 'pay');
+
+  expect(services.notificationRouter.takeDestination()).toBeNull();
+});

@@ -115,6 +115,17 @@ it('takes the terms of a chosen spot', async () => {
   });
 });
 
+it('starts once on a double tap', async () => {
+  const { services } = await openFormWithRate();
+  const startSession = jest
+    .spyOn(services.sessions, 'startSession')
+    .mockReturnValue(new Promise(() => {}));
+
+  await pressControls('Start session', 'Start session');
+
+  expect(startSession).toHaveBeenCalledTimes(1);
+});
+
 it('shows a failed write and keeps the form', async () => {
   const { device } = await openFormWithRate();
   device.state.setState({ isStorageFailing: true });
