@@ -23,6 +23,10 @@ const FRAMEWORK_IMPORTS = {
   allowTypeImports: true,
   message: 'This layer must run without React, React Native and Expo.',
 };
+const DATE_FNS_INDEX_IMPORTS = {
+  regex: '^date-fns$',
+  message: 'Import date-fns/<function>. Metro bundles all of the index.',
+};
 const PARENT_IMPORTS = { regex: '^\\.\\./', message: 'Use the @/ alias.' };
 
 const APIS_MISSING_IN_HERMES = [
@@ -43,6 +47,7 @@ function buildLayerConfig(directory, layerIndex) {
   const forbiddenDirectories = ['adapters', ...LAYERS.slice(0, layerIndex).flat()];
   const patterns = [
     NON_PRODUCTION_IMPORTS,
+    DATE_FNS_INDEX_IMPORTS,
     PARENT_IMPORTS,
     {
       regex: `^@/(${forbiddenDirectories.join('|')})/`,

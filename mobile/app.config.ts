@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
+import { withAndroidManifest, withInfoPlist, withXcodeProject } from 'expo/config-plugins';
 
 import PAYMENT_APPS from './src/constants/payment-apps.json';
 
@@ -148,4 +148,13 @@ function withoutBackgroundFetch(baseConfig: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withoutBackgroundFetch(withPaymentAppQueries(config));
+/** Hermes leaves 1 MB of debug tables out of the bundle when it writes a source map. */
+function withIosSourceMap(baseConfig: ExpoConfig): ExpoConfig {
+  return withXcodeProject(baseConfig, (projectConfig) => {
+    const sourceMapPath = '"$(DERIVED_FILE_DIR)/main.jsbundle.map"';
+    projectConfig.modResults.addBuildProperty('SOURCEMAP_FILE', sourceMapPath, 'Release');
+    return projectConfig;
+  });
+}
+
+export default withIosSourceMap(withoutBackgroundFetch(withPaymentAppQueries(config)));

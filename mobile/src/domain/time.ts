@@ -1,4 +1,8 @@
-import { addDays, addMonths, format, set, startOfMonth } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { set } from 'date-fns/set';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;

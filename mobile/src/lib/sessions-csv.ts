@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 
 import { formatPlainAmount } from '@/domain/money';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { endSession, isEnded, type EndedSession } from '@/domain/session';
 import { validateSessionTimes, type SessionTimes } from '@/domain/session-correction';

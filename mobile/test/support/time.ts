@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 /** Parses "10:00" on Wednesday 2027-01-06, or a full local date and time, to epoch milliseconds. */
 export function parseTime(text: string) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 
 import { IconBox } from '@/components/icon-box';
