@@ -55,7 +55,7 @@ export function MonthBar({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  column: { flex: 1, gap: SPACING.xxs },
+  column: { flex: 1, gap: SPACING.xxs, paddingHorizontal: SPACING.xxs },
   plot: { height: MAX_BAR_HEIGHT, justifyContent: 'flex-end' },
   bar: { borderRadius: 6, backgroundColor: colors.border },
   selectedBar: { backgroundColor: colors.accentFill },

@@ -1,11 +1,12 @@
 import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
 import { Row } from '@/components/flex';
+import { SPACING } from '@/constants/layout';
 import { countSessions, formatTotals } from '@/features/history/describe-totals';
 import { useFormatter, useSettings } from '@/hooks/use-app-state';
 import { formatCount } from '@/lib/format-text';
@@ -45,7 +46,7 @@ export function SpendingCard({ months }: { months: MonthTotals[] }): ReactNode {
           {formatTotals(selectedMonth.totals, formatter) || formatter.formatMoney(0, currency)}
         </AppText>
       </View>
-      <Row gap="xs" role="radiogroup">
+      <Row role="radiogroup" style={styles.chart}>
         {bars.map(({ monthAt, amount }, index) => (
           <MonthBar
             key={monthAt}
@@ -73,3 +74,8 @@ export function SpendingCard({ months }: { months: MonthTotals[] }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Each bar pads itself, which keeps its touch target 44 points wide on a small phone.
+  chart: { gap: 0, marginHorizontal: -SPACING.xs },
+});
