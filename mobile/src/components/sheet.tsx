@@ -27,7 +27,8 @@ type Props = {
 
 /**
  * A bottom sheet that is open while it is mounted. Its children render in a portal at the root, so
- * they cannot read a context that the page provides.
+ * they cannot read a context that the page provides, and they receive props one render late. A text
+ * field whose state is outside the sheet therefore takes `defaultValue`: `value` would revert keys.
  */
 export function Sheet({ title, onClose, children }: Props): ReactNode {
   const styles = useStyles();
@@ -39,9 +40,13 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
 
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return backButton.interceptPresses(() => handleBackPress());
-  }, [backButton]);
+    const modal = modalRef.current;
+    modal?.present();
+    // The library leaves a sheet in its portal if it unmounts before it has started to open.
+    return () => modal?.dismiss();
+  }, []);
+
+  useEffect(() => backButton.interceptPresses(() => handleBackPress()), [backButton]);
 
   function handleDismiss(): void {
     // The library also reports the closing animation that follows an unmount.

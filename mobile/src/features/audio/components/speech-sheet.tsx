@@ -51,7 +51,7 @@ export function SpeechSheet({ purpose, initialText, onClose }: Props): ReactNode
         placeholder={exampleText}
         autoFocus
         multiline
-        value={text}
+        defaultValue={initialText}
         error={error}
         onChangeText={setText}
       />

@@ -14,21 +14,25 @@ export function BayNoteSheet({ sessionId, initialText, onClose }: Props): ReactN
   const updateSession = useUpdateSession(sessionId, onClose);
   const [text, setText] = useState(initialText);
   const field = parseOptionalTextField(text, MAX_BAY_NOTE_LENGTH);
-  const hasValidChange = text !== initialText && 'value' in field;
 
   function saveNote(): void {
     if ('value' in field) void updateSession({ bayNote: field.value });
   }
 
+  function handleDismiss(): void {
+    if (text !== initialText) saveNote();
+    onClose();
+  }
+
   return (
-    <Sheet title="Where’s the car?" onClose={hasValidChange ? saveNote : onClose}>
+    <Sheet title="Where’s the car?" onClose={handleDismiss}>
       <TextField
         label="Level or bay"
         placeholder="B2, row F"
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
-        value={text}
+        defaultValue={initialText}
         error={'error' in field ? field.error : undefined}
         onChangeText={setText}
         onSubmitEditing={saveNote}
