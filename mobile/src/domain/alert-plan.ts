@@ -1,7 +1,7 @@
 import { buildChargeSchedule, type Charge, type ChargeInput } from './charge-schedule';
 import { findAvoidableCharge, isShortUnitRepeat } from './leave-plan';
 import { DAY_MS, MINUTE_MS } from './time';
-import { findTimeLimit, type TimeLimitInput } from './time-limit';
+import { findTimeLimit, isPrepaid, type TimeLimitInput } from './time-limit';
 
 /** iOS keeps 64 pending notifications; the rest are left for detection prompts. */
 export const MAX_PENDING_ALERT_COUNT = 60;
@@ -64,7 +64,7 @@ function planFeeAlerts(session: AlertInput, leadMs: number, now: number): Planne
   if (now < deadlineAt - leadMs) return [leaveAlert];
 
   const overstayAlerts = planPreChargeAlerts(session, leadMs).filter(
-    (alert) => alert.targetAt > plannedLeaveAt,
+    (alert) => alert.targetAt > Math.max(plannedLeaveAt, deadlineAt),
   );
   return [leaveAlert, ...overstayAlerts];
 }
@@ -74,7 +74,8 @@ function planPreChargeAlerts(session: AlertInput, leadMs: number): PlannedAlert[
   const alerts: PlannedAlert[] = [];
   for (const charge of buildChargeSchedule(session)) {
     const triggerAt = postponeTrigger(session, charge.boundaryAt - leadMs);
-    if (charge.amount === 0 || triggerAt >= charge.boundaryAt) continue;
+    if (charge.amount === 0 || isPrepaid(charge, session) || triggerAt >= charge.boundaryAt)
+      continue;
 
     const intervalMs = triggerAt - (alerts.at(-1)?.triggerAt ?? -Infinity);
     if (session.tariff.kind === 'custom' && isThrottled(charge, intervalMs)) continue;

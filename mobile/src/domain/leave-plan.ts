@@ -5,7 +5,8 @@ import {
   type Charge,
   type ChargeInput,
 } from './charge-schedule';
-import { HOUR_MS, MINUTE_MS } from './time';
+import { floorToMinute, HOUR_MS, MINUTE_MS } from './time';
+import { isPrepaid, type TimeLimitInput } from './time-limit';
 
 const SHORTEST_ALERTED_UNIT_MIN = 15;
 const SHORT_UNIT_SPACING_MS = 30 * MINUTE_MS;
@@ -19,19 +20,27 @@ export function isShortUnitRepeat(charge: Charge): boolean {
   return charge.repeatUnitMin !== null && charge.repeatUnitMin < SHORTEST_ALERTED_UNIT_MIN;
 }
 
-/** Returns the last boundary at or before `plannedLeaveAt`, provided that it adds cost. */
-export function findAvoidableCharge(session: ChargeInput, plannedLeaveAt: number): Charge | null {
+/**
+ * Returns the last boundary at or before `plannedLeaveAt`, provided that it adds cost. Times compare
+ * as displayed, so a plan for 12:00 is on a boundary at 12:00:30.
+ */
+export function findAvoidableCharge(
+  session: ChargeInput & TimeLimitInput,
+  plannedLeaveAt: number,
+): Charge | null {
   const lookbackMs = session.tariff.kind === 'custom' ? HOUR_MS : Infinity;
   const earliestAt = Math.max(session.arrivalAt, plannedLeaveAt - lookbackMs);
   const charge = buildChargeSchedule(session)
     .filter((candidate) => !isShortUnitRepeat(candidate))
-    .findLast(({ boundaryAt }) => boundaryAt > earliestAt && boundaryAt <= plannedLeaveAt);
-  return charge && charge.amount > 0 ? charge : null;
+    .findLast(
+      ({ boundaryAt }) => boundaryAt > earliestAt && floorToMinute(boundaryAt) <= plannedLeaveAt,
+    );
+  return charge && charge.amount > 0 && !isPrepaid(charge, session) ? charge : null;
 }
 
 /** Returns what leaving slightly before `plannedLeaveAt` saves, while that is still possible. */
 export function findSaving(
-  session: ChargeInput,
+  session: ChargeInput & TimeLimitInput,
   plannedLeaveAt: number,
   now: number,
 ): Saving | null {

@@ -8,6 +8,7 @@ import {
   HOUR_MS,
   type TimeOfDay,
 } from './time';
+import { isPrepaid } from './time-limit';
 
 export type SessionTimes = Pick<EndedSession, 'arrivalAt' | 'endedAt'>;
 
@@ -45,8 +46,6 @@ export function findAvoidedCharge(session: EndedSession): Charge | null {
   if (session.paidAmount !== null && session.paidAmount > session.estimatedCost) return null;
 
   const [charge] = listUpcomingCharges(session, session.endedAt);
-  if (!charge || isShortUnitRepeat(charge)) return null;
-  // A prepaid ticket that runs past the boundary has already paid for that charge.
-  if (session.paidUntilAt !== null && session.paidUntilAt > charge.boundaryAt) return null;
+  if (!charge || isShortUnitRepeat(charge) || isPrepaid(charge, session)) return null;
   return charge.boundaryAt - session.endedAt < NEAR_BOUNDARY_MS ? charge : null;
 }

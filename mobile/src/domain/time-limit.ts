@@ -1,3 +1,4 @@
+import type { Charge } from './charge-schedule';
 import { MINUTE_MS } from './time';
 
 export type TimeLimitInput = {
@@ -14,4 +15,9 @@ export function findTimeLimit(session: TimeLimitInput): TimeLimit | null {
   const maxStayEndAt = maxStayMin ? arrivalAt + maxStayMin * MINUTE_MS : Infinity;
   if (paidUntilAt && paidUntilAt < maxStayEndAt) return { kind: 'paid_until', endAt: paidUntilAt };
   return maxStayMin ? { kind: 'max_stay', endAt: maxStayEndAt } : null;
+}
+
+/** Whether a prepaid ticket already covers `charge`, so that leaving before it saves nothing. */
+export function isPrepaid(charge: Charge, { paidUntilAt }: TimeLimitInput): boolean {
+  return charge.boundaryAt < (paidUntilAt ?? -Infinity);
 }

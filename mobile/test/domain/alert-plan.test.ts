@@ -48,6 +48,12 @@ describe('pre-charge alerts', () => {
     expect(listAlerts(buildSession({ tariff: FREE_TARIFF }), '10:00')).toEqual([]);
   });
 
+  it('skip boundaries that a prepaid ticket covers', () => {
+    const alerts = listAlerts(buildSession({ paidUntilAt: parseTime('12:30') }), '10:00');
+
+    expect(alerts.slice(0, 2)).toEqual(['12:25 time_limit', '12:55 pre_charge']);
+  });
+
   it('are absent while muted', () => {
     expect(listAlerts(buildSession({ isMuted: true }), '10:00')).toEqual([]);
   });
@@ -63,6 +69,33 @@ describe('a planned leave time', () => {
     const session = buildSession({ plannedLeaveAt: parseTime(plannedTime) });
 
     expect(listAlerts(session, time)).toEqual([`${expectedTime} plan_leave`]);
+  });
+
+  describe('in the same minute as a boundary', () => {
+    const session = buildSession({
+      arrivalAt: parseTime('10:00:30'),
+      plannedLeaveAt: parseTime('12:00'),
+    });
+
+    it('alerts before that boundary', () => {
+      expect(listAlerts(session, '10:30')).toEqual(['11:55 plan_leave']);
+    });
+
+    it('adds no overstay alert for that boundary', () => {
+      expect(listAlerts(session, '11:56').slice(0, 2)).toEqual([
+        '11:55 plan_leave',
+        '12:55 pre_charge',
+      ]);
+    });
+  });
+
+  it('ignores a boundary that a prepaid ticket covers', () => {
+    const session = buildSession({
+      plannedLeaveAt: parseTime('12:10'),
+      paidUntilAt: parseTime('13:00'),
+    });
+
+    expect(listAlerts(session, '10:05')[0]).toBe('12:05 plan_leave');
   });
 
   it('ignores a boundary that adds nothing', () => {

@@ -2,6 +2,7 @@ import { listUpcomingCharges, type Charge } from '@/domain/charge-schedule';
 import { isShortUnitRepeat } from '@/domain/leave-plan';
 import type { Session } from '@/domain/session';
 import { MINUTE_MS } from '@/domain/time';
+import { isPrepaid } from '@/domain/time-limit';
 import { formatMinutes } from '@/lib/format-duration';
 import type { Formatter } from '@/lib/formatter';
 
@@ -40,6 +41,7 @@ function explainMissingAlert(session: Session, nextCharge: Charge): string | nul
     return nextAlertAt === null ? null : 'Only the time limit alerts while muted.';
   if (nextAlertAt !== null && nextAlertAt < nextCharge.boundaryAt) return null;
 
+  if (isPrepaid(nextCharge, session)) return 'No fee alerts while your ticket is valid.';
   if (nextCharge.boundaryAt <= arrivalAt + minStayMin * MINUTE_MS) {
     return `No alerts during your usual ${formatMinutes(minStayMin)} stay.`;
   }
