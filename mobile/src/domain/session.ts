@@ -127,11 +127,15 @@ export function getTimeoutAt(session: Pick<Session, 'arrivalAt'>): number {
   return session.arrivalAt + DAY_MS;
 }
 
+export function hasTimedOut(session: Pick<Session, 'arrivalAt'>, now: number): boolean {
+  return now >= getTimeoutAt(session);
+}
+
 export function getCarPosition({ lat, lng }: Session): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
 
 export function validateArrival(arrivalAt: number, now: number): ArrivalError | null {
   if (arrivalAt > now) return 'in_future';
-  return getTimeoutAt({ arrivalAt }) <= now ? 'too_old' : null;
+  return hasTimedOut({ arrivalAt }, now) ? 'too_old' : null;
 }

@@ -3,7 +3,7 @@ import {
   createSession,
   endSession,
   getCarPosition,
-  getTimeoutAt,
+  hasTimedOut,
   isEnded,
   resumeSession,
   validateArrival,
@@ -47,7 +47,7 @@ export class SessionService {
   /** A session past its 24 hours is not active, even before a wake has stored its end. */
   async findActiveSession(): Promise<Session | null> {
     const session = await this.repositories.sessions.findActive();
-    return session && this.adapters.clock.getNow() < getTimeoutAt(session) ? session : null;
+    return session && !hasTimedOut(session, this.adapters.clock.getNow()) ? session : null;
   }
 
   findLatestBayNote(spotId: string): Promise<string | null> {
@@ -105,7 +105,7 @@ export class SessionService {
 
   /** A session can resume within its 24 hours, unless another one has started since. */
   async canResumeSession(session: Session): Promise<boolean> {
-    if (this.adapters.clock.getNow() >= getTimeoutAt(session)) return false;
+    if (hasTimedOut(session, this.adapters.clock.getNow())) return false;
     return !(await this.repositories.sessions.hasSuccessor(session));
   }
 

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { endSession, getTimeoutAt } from '@/domain/session';
+import { endSession, getTimeoutAt, hasTimedOut } from '@/domain/session';
 import { Signal } from '@/lib/signal';
 import type { Clock } from '@/ports/clock';
 import type { Repositories } from '@/repositories/create-repositories';
@@ -53,7 +53,7 @@ export class Store {
 
   private async endTimedOutSession(): Promise<void> {
     const session = await this.repositories.sessions.findActive();
-    if (!session || this.clock.getNow() < getTimeoutAt(session)) return;
+    if (!session || !hasTimedOut(session, this.clock.getNow())) return;
     const endedSession = endSession(session, getTimeoutAt(session), 'auto_timeout');
     await this.repositories.sessions.saveSession(endedSession);
   }

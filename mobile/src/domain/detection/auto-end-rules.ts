@@ -1,6 +1,6 @@
 import { calculateDistanceM } from '@fivetill/contract';
 
-import { endSession, getCarPosition, getTimeoutAt, isEnded, resumeSession } from '@/domain/session';
+import { endSession, getCarPosition, hasTimedOut, isEnded, resumeSession } from '@/domain/session';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { isDetectorActive } from './availability';
@@ -102,7 +102,7 @@ function isEndAllowed({ source, endedAt }: AutoEnd, context: DetectionContext): 
 
 /** Whether the driver has since ended, resumed, reviewed or replaced the session, or it timed out. */
 function isObsolete(autoEnd: AutoEnd, { session }: DetectionModel, now: number): boolean {
-  if (session?.id !== autoEnd.sessionId || now >= getTimeoutAt(session)) return true;
+  if (session?.id !== autoEnd.sessionId || hasTimedOut(session, now)) return true;
   return autoEnd.isApplied && !session.needsReview;
 }
 

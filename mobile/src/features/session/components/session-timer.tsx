@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { ProgressRing } from '@/components/progress-ring';
+import { calculateLeadMs } from '@/domain/alert-plan';
 import { calculateCost } from '@/domain/charge-schedule';
 import { buildCountdown } from '@/domain/countdown';
 import { clampToRange } from '@/domain/range';
 import type { Session } from '@/domain/session';
-import { countMinutes, MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { countMinutes, SECOND_MS } from '@/domain/time';
 import { useFormatter, useSettings } from '@/hooks/use-app-state';
 import { useNow } from '@/hooks/use-now';
 import { formatCountdown, formatElapsed, formatMinutes } from '@/lib/format-duration';
@@ -48,7 +49,7 @@ export function SessionTimer({ session, now }: Props): ReactNode {
   const timing = {
     startAt,
     endAt,
-    warningAt: endAt - (leadMin + session.walkDurationMin) * MINUTE_MS,
+    warningAt: endAt - calculateLeadMs(session, leadMin),
   };
   const endTime = formatter.formatRelativeTime(endAt, now);
   if (countdown.kind === 'charge') {
