@@ -54,11 +54,19 @@ export function parseOptionalTextField(
   return { error: `Use up to ${maxLength} characters. This has ${length}.` };
 }
 
+export function parseRequiredTextField(
+  text: string,
+  maxLength: number,
+  blankMessage: string,
+): ParsedField<string> {
+  const field = parseOptionalTextField(text, maxLength);
+  if ('error' in field) return field;
+  return field.value === null ? { error: blankMessage } : { value: field.value };
+}
+
 /** Requires text, and collapses its runs of white space. */
 export function parseNameField(text: string, maxLength: number): ParsedField<string> {
-  const field = parseOptionalTextField(text.replace(/\s+/g, ' '), maxLength);
-  if ('error' in field) return field;
-  return field.value === null ? { error: 'Enter a name.' } : { value: field.value };
+  return parseRequiredTextField(text.replace(/\s+/g, ' '), maxLength, 'Enter a name.');
 }
 
 function describeAmountError(error: AmountError, currency: string): string {

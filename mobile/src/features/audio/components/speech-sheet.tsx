@@ -16,7 +16,7 @@ import {
 import { PURPOSE_DETAILS } from '@/features/audio/clip-purposes';
 import { usePreview } from '@/features/audio/hooks/use-preview';
 import { useSaveClip } from '@/features/audio/hooks/use-save-clip';
-import { parseOptionalTextField } from '@/lib/field-parsers';
+import { parseRequiredTextField } from '@/lib/field-parsers';
 import type { ParsedField } from '@/lib/form-parser';
 
 import { PreviewButton } from './preview-button';
@@ -75,8 +75,10 @@ export function SpeechSheet({ purpose, initialText, onClose }: Props): ReactNode
 }
 
 function parseSpeechField(text: string): ParsedField<SpeechContent> {
-  const field = parseOptionalTextField(text, TTS_TEXT_LENGTH_RANGE.max);
-  if ('error' in field) return field;
-  if (field.value === null) return { error: 'Type what you’d like to hear.' };
-  return { value: buildSpeechContent(field.value) };
+  const field = parseRequiredTextField(
+    text,
+    TTS_TEXT_LENGTH_RANGE.max,
+    'Type what you’d like to hear.',
+  );
+  return 'error' in field ? field : { value: buildSpeechContent(field.value) };
 }

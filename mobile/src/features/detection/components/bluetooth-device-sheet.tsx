@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { Icon } from '@/components/icon';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { ListSkeleton } from '@/components/list-skeleton';
@@ -97,7 +96,6 @@ function DeviceList({ selectedId, onSelect }: ListProps): ReactNode {
       {data.devices.map((device) => (
         <ListRow
           key={device.id}
-          leading={<Icon name="bluetooth" />}
           title={device.name}
           isSelected={device.id === selectedId}
           onPress={() => onSelect(device)}

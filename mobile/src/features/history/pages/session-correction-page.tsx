@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FormProvider, useController, useFormState } from 'react-hook-form';
+import { FormProvider, useController } from 'react-hook-form';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -26,9 +26,8 @@ import {
 import { useAction } from '@/hooks/use-action';
 import { useFormatter } from '@/hooks/use-app-state';
 import { useAdapters, useServices } from '@/hooks/use-dependencies';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useNow } from '@/hooks/use-now';
-import { useParsedForm } from '@/hooks/use-parsed-form';
+import { usePageForm } from '@/hooks/use-page-form';
 import { formatElapsed } from '@/lib/format-duration';
 import type { SessionCorrection } from '@/services/history-service';
 
@@ -46,8 +45,10 @@ function CorrectionForm({ session }: { session: EndedSession }): ReactNode {
   const navigation = useNavigation();
   const { clock } = useAdapters();
   const { history } = useServices();
-  const form = useParsedForm(formatCorrection(session), createCorrectionParser(session, clock));
-  const { releaseGuard } = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const { form, releaseGuard } = usePageForm(
+    formatCorrection(session),
+    createCorrectionParser(session, clock),
+  );
 
   const saveAction = useAction(async (correction: SessionCorrection) => {
     await history.correctSession(session.id, correction);

@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { FormProvider, useFormState } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -22,8 +22,7 @@ import { formatExpense, parseExpense } from '@/features/history/expense-form';
 import { useResumeSession } from '@/features/session/hooks/use-resume-session';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-dependencies';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useParsedForm } from '@/hooks/use-parsed-form';
+import { usePageForm } from '@/hooks/use-page-form';
 import type { Expense } from '@/services/history-service';
 
 const END_REASONS: Record<EndReason, { title: string; icon: IconName; tone: Tone }> = {
@@ -46,8 +45,7 @@ function SessionSummary({ session }: { session: EndedSession }): ReactNode {
   const resumeSession = useResumeSession(session);
   const { title, icon, tone } = END_REASONS[session.endReason];
 
-  const form = useParsedForm(formatExpense(session), parseExpense);
-  const { releaseGuard } = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const { form, releaseGuard } = usePageForm(formatExpense(session), parseExpense);
 
   // The correction page, opened from here, can change the stored values.
   const { reset } = form;

@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Controller, FormProvider, useFormState } from 'react-hook-form';
+import { Controller, FormProvider } from 'react-hook-form';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -29,8 +29,7 @@ import { useSpot } from '@/features/spots/hooks/use-spots';
 import { useAction } from '@/hooks/use-action';
 import { useSettings } from '@/hooks/use-app-state';
 import { useAdapters, useServices, useUiAdapters } from '@/hooks/use-dependencies';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useParsedForm } from '@/hooks/use-parsed-form';
+import { usePageForm } from '@/hooks/use-page-form';
 import type { SessionPrefill } from '@/services/destination';
 
 const HEADER = { title: 'Start parking', exit: 'close' } as const;
@@ -70,7 +69,7 @@ function SessionStartForm({ initialSpot, detection }: FormProps): ReactNode {
     return source ? formatTerms(source) : buildRememberedTermsValues(settings);
   }
 
-  const form = useParsedForm<SessionStartValues, SessionDraft>(
+  const { form, releaseGuard } = usePageForm<SessionStartValues, SessionDraft>(
     {
       ...buildTermsValues(initialSpot),
       arrivalAt: initialArrivalAt,
@@ -79,7 +78,6 @@ function SessionStartForm({ initialSpot, detection }: FormProps): ReactNode {
     },
     (values, readField) => parseSessionStart(values, readField, clock.getNow()),
   );
-  const { releaseGuard } = useDiscardGuard(useFormState({ control: form.control }).isDirty);
 
   const startAction = useAction(async (draft: SessionDraft) => {
     await sessions.startSession(

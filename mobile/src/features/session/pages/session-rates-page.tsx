@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FormProvider, useFormState } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -15,8 +15,7 @@ import { formatTerms, parseTerms, type TermsValues } from '@/features/rates/term
 import { PaidUntilRow } from '@/features/session/components/paid-until-row';
 import { useActiveSession } from '@/features/session/hooks/use-active-session';
 import { useUpdateSession } from '@/features/session/hooks/use-update-session';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useParsedForm } from '@/hooks/use-parsed-form';
+import { usePageForm } from '@/hooks/use-page-form';
 import type { ActiveSessionChanges } from '@/services/session-service';
 
 const TITLE = 'Rates and limits';
@@ -43,7 +42,7 @@ export function SessionRatesPage(): ReactNode {
 
 function SessionRatesForm({ session }: { session: Session }): ReactNode {
   const navigation = useNavigation();
-  const form = useParsedForm<Values, ActiveSessionChanges>(
+  const { form, releaseGuard } = usePageForm<Values, ActiveSessionChanges>(
     { ...formatTerms(session), paidUntilAt: session.paidUntilAt, paymentApp: session.paymentApp },
     (values, readField) => ({
       ...parseTerms(values, readField),
@@ -51,7 +50,6 @@ function SessionRatesForm({ session }: { session: Session }): ReactNode {
       paymentApp: values.paymentApp,
     }),
   );
-  const { releaseGuard } = useDiscardGuard(useFormState({ control: form.control }).isDirty);
   const updateSession = useUpdateSession(session.id, () => {
     releaseGuard();
     navigation.goBack();

@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FormProvider, useFormState } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
@@ -26,8 +26,7 @@ import {
 import { useAction } from '@/hooks/use-action';
 import { useSettings } from '@/hooks/use-app-state';
 import { useServices } from '@/hooks/use-dependencies';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useParsedForm } from '@/hooks/use-parsed-form';
+import { usePageForm } from '@/hooks/use-page-form';
 
 type Params = {
   /** The spot to edit. Without it the page creates one. */
@@ -67,8 +66,7 @@ function SpotForm({ title, spot, session }: FormProps): ReactNode {
   const newSpotValues = session
     ? buildSpotValuesFromSession(session)
     : buildEmptySpotValues(currency);
-  const form = useParsedForm(spot ? formatSpot(spot) : newSpotValues, parseSpot);
-  const { releaseGuard } = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const { form, releaseGuard } = usePageForm(spot ? formatSpot(spot) : newSpotValues, parseSpot);
 
   function closeWithMessage(message: string): void {
     releaseGuard();

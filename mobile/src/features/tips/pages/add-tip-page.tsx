@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FormProvider, useFormState } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -14,16 +14,14 @@ import { EMPTY_TIP_VALUES, parseTip } from '@/features/tips/tip-form';
 import { useAction } from '@/hooks/use-action';
 import { useFormatter } from '@/hooks/use-app-state';
 import { useAdapters, useServices } from '@/hooks/use-dependencies';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useParsedForm } from '@/hooks/use-parsed-form';
+import { usePageForm } from '@/hooks/use-page-form';
 
 export function AddTipPage(): ReactNode {
   const navigation = useNavigation();
   const { tips } = useServices();
   const { clock, logger } = useAdapters();
   const formatter = useFormatter();
-  const form = useParsedForm(EMPTY_TIP_VALUES, parseTip);
-  const { releaseGuard } = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const { form, releaseGuard } = usePageForm(EMPTY_TIP_VALUES, parseTip);
 
   function showQueueError(error: unknown): null {
     logger.logError('Queuing a tip failed', error);
